@@ -1,0 +1,47 @@
+/** Paths are absolute and have no URL scheme. Text is UTF-8. */
+export interface FileSystem {
+  cacheDirectory: string;
+  /** Private to the app, and never purged by the operating system. */
+  dataDirectory: string;
+  /** Creates missing parents too. Succeeds when `path` exists. */
+  createDirectory(path: string): Promise<void>;
+  /** Returns the names of the children; none when `path` does not exist. */
+  listDirectory(path: string): Promise<string[]>;
+  getFileSize(path: string): Promise<number>;
+  readText(path: string): Promise<string>;
+  readBytes(path: string): Promise<Uint8Array>;
+  writeText(path: string, text: string): Promise<void>;
+  appendText(path: string, text: string): Promise<void>;
+  writeBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** `targetPath` must not exist. */
+  moveFile(sourcePath: string, targetPath: string): Promise<void>;
+  /** Removes a file or a directory tree. Succeeds when `path` is missing. */
+  removePath(path: string): Promise<void>;
+}
+
+export interface ArchiveMember {
+  name: string;
+  /** The uncompressed size that the archive's header claims. */
+  declaredSize: number;
+}
+
+export interface Archiver {
+  /** Zips one file under its base name. `archivePath` must not exist. */
+  zipFile(sourcePath: string, archivePath: string): Promise<void>;
+  listMembers(archivePath: string): Promise<ArchiveMember[]>;
+  extractArchive(archivePath: string, outputDirectory: string): Promise<void>;
+}
+
+export interface PickedFile {
+  /** A copy in the cache directory. */
+  path: string;
+  name: string | null;
+}
+
+export type ShareResult = 'shared' | 'cancelled';
+
+export interface FileDialogs {
+  /** Resolves with null when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  shareFile(path: string, mimeType: string): Promise<ShareResult>;
+}

@@ -1,0 +1,22 @@
+export type SecretName = 'passcodeHash' | 'dropboxToken';
+
+export interface SecureStorage {
+  /** Resolves with null for a missing item; rejects for an unreadable one. */
+  getSecret(name: SecretName): Promise<string | null>;
+  setSecret(name: SecretName, value: string): Promise<void>;
+  removeSecret(name: SecretName): Promise<void>;
+  /** Removes every keychain item of the app. */
+  clearSecrets(): Promise<void>;
+}
+
+export type AuthenticationResult = 'succeeded' | 'cancelled' | 'failed';
+
+export interface Authenticator {
+  hasEnrolledBiometrics(): Promise<boolean>;
+  promptBiometrics(title: string): Promise<AuthenticationResult>;
+}
+
+export interface AppSwitcherCover {
+  /** While enabled, the app switcher shows no content of the app. */
+  setEnabled(isEnabled: boolean): void;
+}
