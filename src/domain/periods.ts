@@ -6,6 +6,7 @@ import {
   getMonthRange,
   getYear,
   getYearRange,
+  isSameRange,
   shiftMonth,
 } from './dates';
 import type { DateRange, LocalDate, MonthKey } from './types';
@@ -52,4 +53,25 @@ export function getComparisonRanges(
     current: { ...current, endDate: today },
     previous: { ...previous, endDate: previousEndDate },
   };
+}
+
+/** Returns the unit when `range` is exactly one period, otherwise null. */
+export function getPeriodUnit(range: DateRange): PeriodUnit | null {
+  const units: PeriodUnit[] = ['allTime', 'month', 'year'];
+  const month = getMonthKey(range.startDate);
+  return (
+    units.find(unit => isSameRange(range, getPeriodRange(unit, month))) ?? null
+  );
+}
+
+/** Sets one end of `range`. The other end follows when they would cross. */
+export function setRangeBound(
+  range: DateRange,
+  bound: keyof DateRange,
+  date: LocalDate,
+): DateRange {
+  const newRange = { ...range, [bound]: date };
+  return newRange.startDate <= newRange.endDate
+    ? newRange
+    : { startDate: date, endDate: date };
 }

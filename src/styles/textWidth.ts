@@ -1,0 +1,15 @@
+/** Upper bounds of Commissioner Bold's advance widths, in em. */
+const CHARACTER_WIDTHS: [RegExp, number][] = [
+  [/[\s.,'’]/, 0.3],
+  [/[\d+−$€£¥a-ln-vx-z]/, 0.64],
+];
+const DEFAULT_CHARACTER_WIDTH = 1;
+
+/** Returns a width that `text` does not exceed at `fontSize`. */
+export function estimateTextWidth(text: string, fontSize: number): number {
+  const widthInEm = Array.from(text).reduce((sum, character) => {
+    const match = CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character));
+    return sum + (match?.[1] ?? DEFAULT_CHARACTER_WIDTH);
+  }, 0);
+  return widthInEm * fontSize;
+}
