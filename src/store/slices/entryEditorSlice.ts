@@ -1,0 +1,36 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type {
+  Entry,
+  Frequency,
+  LocalDate,
+  RecurringRule,
+} from '../../domain/types';
+
+export type EditorTarget =
+  | {
+      kind: 'newEntry';
+      bookId: string;
+      date?: LocalDate;
+      frequency?: Frequency;
+    }
+  | { kind: 'entry'; entry: Entry }
+  | { kind: 'recurringRule'; rule: RecurringRule };
+
+export interface EntryEditorState {
+  /** Null while the editor is closed. */
+  target: EditorTarget | null;
+}
+
+const initialState: EntryEditorState = { target: null };
+
+export const entryEditorSlice = createSlice({
+  name: 'entryEditor',
+  initialState,
+  reducers: {
+    openEntryEditor(state, action: PayloadAction<EditorTarget>) {
+      state.target = action.payload;
+    },
+  },
+});
+
+export const { openEntryEditor } = entryEditorSlice.actions;
