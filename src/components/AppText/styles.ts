@@ -1,0 +1,4 @@
+import { StyleSheet } from 'react-native';
+import { typography } from '../../styles/tokens';
+
+export const styles = StyleSheet.create(typography);
