@@ -1,0 +1,50 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useScreenMetrics, useTabBarLayout } from '../../styles/layout';
+import type { TabParamList } from '../types';
+import { AddButton } from './AddButton';
+import { BottomFade } from './BottomFade';
+import { useStyles } from './styles';
+import { TabButton } from './TabButton';
+
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const { isNarrow } = useScreenMetrics();
+  const { bottomOffset } = useTabBarLayout();
+
+  function openTab(route: (typeof state.routes)[number]): void {
+    const event = navigation.emit({
+      type: 'tabPress',
+      target: route.key,
+      canPreventDefault: true,
+    });
+    if (!event.defaultPrevented) {
+      navigation.navigate(route.name);
+    }
+  }
+
+  return (
+    <View
+      style={[
+        styles.container,
+        isNarrow && styles.narrowContainer,
+        { paddingBottom: bottomOffset },
+      ]}>
+      <BottomFade bottomOffset={bottomOffset} />
+      <View role="tablist" style={styles.bar}>
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            name={route.name as keyof TabParamList}
+            isSelected={index === state.index}
+            onPress={() => openTab(route)}
+          />
+        ))}
+      </View>
+      <AddButton
+        usesSelectedDate={state.routes[state.index].name === 'Calendar'}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import { createThemedStyles } from '../../styles/theme';
+import { radius, size, spacing } from '../../styles/tokens';
+
+export const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  narrowContainer: { flexDirection: 'column-reverse' },
+  fade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    pointerEvents: 'none',
+  },
+  bar: {
+    height: size.tabBarHeight,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colors.tabBar,
+    ...floatingShadow,
+  },
+  tab: {
+    minWidth: size.minTouchTarget,
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+  },
+  indicator: {
+    width: 40,
+    height: 26,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  selectedIndicator: { backgroundColor: colors.tabIndicator },
+  addButton: {
+    width: size.addButtonDiameter,
+    height: size.addButtonDiameter,
+    overflow: 'hidden',
+    alignSelf: 'flex-end',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    ...floatingShadow,
+  },
+}));

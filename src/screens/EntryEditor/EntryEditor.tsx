@@ -1,0 +1,3 @@
+export function EntryEditor(): null {
+  return null;
+}

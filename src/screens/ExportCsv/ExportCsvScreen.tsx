@@ -1,0 +1,3 @@
+export function ExportCsvScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PasscodeScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WidgetScreen(): null {
+  return null;
+}
