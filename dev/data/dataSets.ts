@@ -1,0 +1,18 @@
+import type { Database } from '../../src/database/database';
+import type { LocalDate } from '../../src/domain/types';
+import { generateLedger, insertLedger } from './generatedLedger';
+import { buildLongestLedger } from './longestLedger';
+import { buildSampleLedger } from './sampleLedger';
+
+type InsertDataSet = (database: Database, today: LocalDate) => Promise<void>;
+
+/** `/preview?<name>` opens the preview with that data set. */
+export const DATA_SETS = {
+  sample: (database, today) => insertLedger(database, buildSampleLedger(today)),
+  longest: (database, today) =>
+    insertLedger(database, buildLongestLedger(today)),
+  large: (database, today) =>
+    insertLedger(database, generateLedger(100_000, today)),
+} satisfies Record<string, InsertDataSet>;
+
+export type DataSetName = keyof typeof DATA_SETS;
