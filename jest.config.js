@@ -1,3 +1,6 @@
+// A time zone far from UTC exposes dates that pass through UTC.
+process.env.TZ = 'Asia/Tokyo';
+
 const UNTRANSPILED_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
