@@ -1,1 +1,24 @@
-export const settings = {};
+export const settings = {
+  summary: '이 휴대폰에 {{books}} · {{entries}}',
+  bookCount_other: '가계부 {{count, number}}개',
+  tagManager: '태그 관리',
+  tagCount_other: '태그 {{count, number}}개',
+  budgets: '예산',
+  budgetCount_other: '예산 {{count, number}}개',
+  recurring: '반복 내역',
+  activeRuleCount_other: '{{count, number}}개 사용 중',
+  data: '데이터',
+  backup: '백업',
+  noBackup: '아직 없음',
+  restore: '복원',
+  exportCsv: 'CSV 내보내기',
+  importCsv: 'CSV 가져오기',
+  general: '일반',
+  widgetBook: '위젯 가계부',
+  appearance: '화면 모드',
+  appearances: { system: '시스템', light: '라이트', dark: '다크' },
+  about: {
+    title: '앱 정보',
+    version: '버전 {{version}}',
+  },
+};

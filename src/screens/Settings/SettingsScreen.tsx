@@ -1,13 +1,21 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { GradientHeader } from '../../components/GradientHeader/GradientHeader';
-import { HeaderTitleRow } from '../../components/GradientHeader/HeaderTitleRow';
+import { ScrollView, View } from 'react-native';
+import { useTabBarLayout } from '../../styles/layout';
+import { DataSection } from './DataSection';
+import { GeneralSection } from './GeneralSection';
+import { SettingsHeader } from './SettingsHeader';
+import { useStyles } from './styles';
 
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const styles = useStyles();
+  const { listBottomPadding } = useTabBarLayout();
   return (
-    <GradientHeader>
-      <HeaderTitleRow title={t('common.tabs.Settings')} />
-    </GradientHeader>
+    <ScrollView contentContainerStyle={{ paddingBottom: listBottomPadding }}>
+      <SettingsHeader />
+      <View style={styles.sections}>
+        <DataSection />
+        <GeneralSection />
+      </View>
+    </ScrollView>
   );
 }
