@@ -1,1 +1,9 @@
-export const recurring = {};
+export const recurring = {
+  frequencies: {
+    daily: 'Täglich',
+    weekly: 'Wöchentlich',
+    biweekly: 'Alle 2 Wochen',
+    monthly: 'Monatlich',
+    yearly: 'Jährlich',
+  },
+};

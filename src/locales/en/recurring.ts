@@ -1,1 +1,9 @@
-export const recurring = {};
+export const recurring = {
+  frequencies: {
+    daily: 'Daily',
+    weekly: 'Weekly',
+    biweekly: 'Every 2 weeks',
+    monthly: 'Monthly',
+    yearly: 'Yearly',
+  },
+};

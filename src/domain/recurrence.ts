@@ -1,0 +1,121 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import {
+  getDateInMonth,
+  getDayOfMonth,
+  getMonthKey,
+  parseLocalDate,
+  shiftDate,
+  shiftMonth,
+} from './dates';
+import type { Frequency, LocalDate, RecurringRule } from './types';
+
+type Recurrence = Pick<RecurringRule, 'frequency' | 'anchorDate'>;
+export type Schedule = Recurrence & Pick<RecurringRule, 'nextDate'>;
+
+/** The part of a schedule that the editor shows. */
+type ScheduleFields = Pick<Schedule, 'frequency' | 'nextDate'>;
+
+const INTERVALS: Record<Frequency, { unit: 'day' | 'month'; length: number }> =
+  {
+    daily: { unit: 'day', length: 1 },
+    weekly: { unit: 'day', length: 7 },
+    biweekly: { unit: 'day', length: 14 },
+    monthly: { unit: 'month', length: 1 },
+    yearly: { unit: 'month', length: 12 },
+  };
+
+/** Shortest interval first. */
+export const FREQUENCIES = Object.keys(INTERVALS) as Frequency[];
+
+/** Index 0 is `anchorDate`. A day that a month lacks becomes its last day. */
+function getOccurrence(
+  { frequency, anchorDate }: Recurrence,
+  index: number,
+): LocalDate {
+  const { unit, length } = INTERVALS[frequency];
+  if (unit === 'day') {
+    return shiftDate(anchorDate, index * length);
+  }
+  const month = shiftMonth(getMonthKey(anchorDate), index * length);
+  return getDateInMonth(month, getDayOfMonth(anchorDate));
+}
+
+/** Returns the index of the first occurrence on or after `date`. */
+function findOccurrenceIndex(recurrence: Recurrence, date: LocalDate): number {
+  const { unit, length } = INTERVALS[recurrence.frequency];
+  const getDifference =
+    unit === 'day' ? differenceInCalendarDays : differenceInCalendarMonths;
+  const unitCount = getDifference(
+    parseLocalDate(date),
+    parseLocalDate(recurrence.anchorDate),
+  );
+  const index = Math.max(Math.floor(unitCount / length), 0);
+  return getOccurrence(recurrence, index) < date ? index + 1 : index;
+}
+
+/** Returns a schedule whose next occurrence is `anchorDate`. */
+export function createSchedule(
+  frequency: Frequency,
+  anchorDate: LocalDate,
+): Schedule {
+  return { frequency, anchorDate, nextDate: anchorDate };
+}
+
+/** Moves `nextDate` past `endDate`. It never moves backward. */
+export function advanceSchedule<Rule extends Schedule>(
+  rule: Rule,
+  endDate: LocalDate,
+): Rule {
+  if (rule.nextDate > endDate) {
+    return rule;
+  }
+  const index = findOccurrenceIndex(rule, shiftDate(endDate, 1));
+  return { ...rule, nextDate: getOccurrence(rule, index) };
+}
+
+/** Lists the occurrences from `nextDate` through `endDate`. */
+export function listOccurrences(
+  schedule: Schedule,
+  endDate: LocalDate,
+): LocalDate[] {
+  const dates: LocalDate[] = [];
+  let cursor = schedule;
+  while (cursor.nextDate <= endDate) {
+    dates.push(cursor.nextDate);
+    cursor = advanceSchedule(cursor, cursor.nextDate);
+  }
+  return dates;
+}
+
+/**
+ * Applies the user's change from `initialFields` to `editedFields`.
+ * `storedSchedule` is ahead of `initialFields` when an entry was posted while
+ * the editor was open. The result starts after the last posted occurrence.
+ */
+export function applyScheduleEdit(
+  storedSchedule: Schedule,
+  initialFields: ScheduleFields,
+  editedFields: ScheduleFields,
+): Schedule {
+  if (
+    editedFields.frequency === initialFields.frequency &&
+    editedFields.nextDate === initialFields.nextDate
+  ) {
+    return storedSchedule;
+  }
+  let schedule = createSchedule(editedFields.frequency, editedFields.nextDate);
+  const isEditedOccurrencePosted =
+    initialFields.nextDate < storedSchedule.nextDate &&
+    editedFields.nextDate < storedSchedule.nextDate;
+  if (isEditedOccurrencePosted) {
+    schedule = advanceSchedule(schedule, editedFields.nextDate);
+  }
+  const nextIndex = findOccurrenceIndex(
+    storedSchedule,
+    storedSchedule.nextDate,
+  );
+  return nextIndex === 0
+    ? schedule
+    : advanceSchedule(schedule, getOccurrence(storedSchedule, nextIndex - 1));
+}

@@ -1,0 +1,141 @@
+import type { Database, SqlReader } from '../../database/database';
+import { upsertEntries, type EntryInput } from '../../database/entries';
+import { findEntry } from '../../database/findEntry';
+import {
+  findRecurringRule,
+  upsertRecurringRule,
+} from '../../database/recurringRules';
+import { shiftDate, toLocalDate } from '../../domain/dates';
+import {
+  advanceSchedule,
+  applyScheduleEdit,
+  createSchedule,
+  type Schedule,
+} from '../../domain/recurrence';
+import type { Frequency, LocalDate, RecurringRule } from '../../domain/types';
+import type { ServiceContext } from '../types';
+
+export interface RepeatingEntry {
+  entry: EntryInput;
+  frequency: Frequency;
+}
+
+export interface RuleEdit {
+  /** The rule as it was when its editor opened. */
+  initialRule: RecurringRule;
+  values: Pick<
+    RecurringRule,
+    'type' | 'amountMinor' | 'note' | 'tagNames' | 'frequency' | 'nextDate'
+  >;
+}
+
+/**
+ * Saves `entry` as the first occurrence of a rule. The rule takes the entry's
+ * id, so a repeated call updates it instead of creating a second rule.
+ */
+export function saveRepeatingEntry(
+  { database, platform }: ServiceContext,
+  repeatingEntry: RepeatingEntry,
+): Promise<void> {
+  const { entry } = repeatingEntry;
+  const today = toLocalDate(platform.clock.getNow());
+  return database.runTransaction(async transaction => {
+    const { frequency, anchorDate, nextDate } = await getEntrySchedule(
+      transaction,
+      repeatingEntry,
+      today,
+    );
+    await upsertEntries(transaction, [{ ...entry, isRecurring: true }]);
+    await upsertRecurringRule(transaction, {
+      ...entry,
+      frequency,
+      anchorDate,
+      nextDate,
+      isPaused: false,
+    });
+  });
+}
+
+/** Changes future occurrences only. */
+export function saveRecurringRule(
+  { database }: ServiceContext,
+  { initialRule, values }: RuleEdit,
+): Promise<void> {
+  return updateRule(database, initialRule.id, storedRule => {
+    const { frequency, anchorDate, nextDate } = applyScheduleEdit(
+      storedRule,
+      initialRule,
+      values,
+    );
+    const { type, amountMinor, note, tagNames } = values;
+    return {
+      ...storedRule,
+      type,
+      amountMinor,
+      note,
+      tagNames,
+      frequency,
+      anchorDate,
+      nextDate,
+    };
+  });
+}
+
+export function pauseRecurringRule(
+  { database }: ServiceContext,
+  ruleId: string,
+): Promise<void> {
+  return updateRule(database, ruleId, rule => ({ ...rule, isPaused: true }));
+}
+
+/** Skips the occurrences before today. */
+export function resumeRecurringRule(
+  { database, platform }: ServiceContext,
+  ruleId: string,
+): Promise<void> {
+  const yesterday = shiftDate(toLocalDate(platform.clock.getNow()), -1);
+  return updateRule(database, ruleId, rule =>
+    advanceSchedule({ ...rule, isPaused: false }, yesterday),
+  );
+}
+
+/**
+ * A new entry repeats from its own date, even a past one. A stored entry
+ * repeats from today, because the user has already recorded the time between.
+ */
+async function getEntrySchedule(
+  reader: SqlReader,
+  { entry, frequency }: RepeatingEntry,
+  today: LocalDate,
+): Promise<Schedule> {
+  const schedule = advanceSchedule(
+    createSchedule(frequency, entry.date),
+    entry.date,
+  );
+  const storedRule = await findRecurringRule(reader, entry.id);
+  if (storedRule) {
+    const isRepeatedSave =
+      !storedRule.isPaused &&
+      storedRule.frequency === frequency &&
+      storedRule.anchorDate === entry.date;
+    return isRepeatedSave ? storedRule : advanceSchedule(schedule, today);
+  }
+  const storedEntry = await findEntry(reader, entry.id);
+  return storedEntry
+    ? advanceSchedule(schedule, shiftDate(today, -1))
+    : schedule;
+}
+
+function updateRule(
+  database: Database,
+  ruleId: string,
+  getUpdatedRule: (storedRule: RecurringRule) => RecurringRule,
+): Promise<void> {
+  return database.runTransaction(async transaction => {
+    const storedRule = await findRecurringRule(transaction, ruleId);
+    if (!storedRule) {
+      throw new RangeError(`ruleId must match a stored rule, got "${ruleId}"`);
+    }
+    await upsertRecurringRule(transaction, getUpdatedRule(storedRule));
+  });
+}
