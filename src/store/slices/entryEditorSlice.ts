@@ -19,9 +19,11 @@ export type EditorTarget =
 export interface EntryEditorState {
   /** Null while the editor is closed. */
   target: EditorTarget | null;
+  /** The entry saved last, until a list has highlighted its row. */
+  savedEntryId: string | null;
 }
 
-const initialState: EntryEditorState = { target: null };
+const initialState: EntryEditorState = { target: null, savedEntryId: null };
 
 export const entryEditorSlice = createSlice({
   name: 'entryEditor',
@@ -30,7 +32,10 @@ export const entryEditorSlice = createSlice({
     openEntryEditor(state, action: PayloadAction<EditorTarget>) {
       state.target = action.payload;
     },
+    clearSavedEntryId(state) {
+      state.savedEntryId = null;
+    },
   },
 });
 
-export const { openEntryEditor } = entryEditorSlice.actions;
+export const { openEntryEditor, clearSavedEntryId } = entryEditorSlice.actions;
