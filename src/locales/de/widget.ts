@@ -1,1 +1,18 @@
-export const widget = {};
+export const widget = {
+  title: 'Widget',
+  income: 'Einnahmen',
+  expense: 'Ausgaben',
+  amountsHidden: 'Beträge verborgen',
+  preview: 'Vorschau',
+  smallPreview: 'Kleines Widget',
+  mediumPreview: 'Mittleres Widget',
+  addTitle: 'Widget hinzufügen',
+  addHint:
+    'Halte den Homescreen gedrückt, öffne die Widget-Liste und wähle Hashpenny.',
+  book: 'Buch im Widget',
+  currentBook: 'Aktuelles Buch',
+  currentBookHint: 'Folgt dem geöffneten Buch',
+  privacy: 'Privatsphäre',
+  showAmounts: 'Beträge im Widget zeigen',
+  showAmountsHint: 'Sie sind dann ohne deinen Code lesbar',
+};

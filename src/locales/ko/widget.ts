@@ -1,1 +1,17 @@
-export const widget = {};
+export const widget = {
+  title: '위젯',
+  income: '수입',
+  expense: '지출',
+  amountsHidden: '금액 숨김',
+  preview: '미리보기',
+  smallPreview: '작은 위젯',
+  mediumPreview: '중간 위젯',
+  addTitle: '위젯 추가하기',
+  addHint: '홈 화면을 길게 누른 뒤 위젯 목록에서 Hashpenny를 선택하세요.',
+  book: '위젯 가계부',
+  currentBook: '현재 가계부',
+  currentBookHint: '열려 있는 가계부를 보여줘요',
+  privacy: '개인정보 보호',
+  showAmounts: '위젯에 금액 표시',
+  showAmountsHint: '암호 없이도 금액을 볼 수 있어요',
+};
