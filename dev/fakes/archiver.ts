@@ -1,13 +1,31 @@
-import { unzipSync, zipSync } from 'fflate';
-import type {
-  ArchiveMember,
-  Archiver,
-  FileSystem,
+import {
+  unzipSync,
+  zipSync,
+  type UnzipFileFilter,
+  type Unzipped,
+} from 'fflate';
+import {
+  InvalidArchiveError,
+  type ArchiveMember,
+  type Archiver,
+  type FileSystem,
 } from '../../src/platform/files';
-import { getBaseName } from './fileSystem';
+import { getBaseName, getParentPath } from './fileSystem';
 
 /** Reads and writes real zip archives on `fileSystem`. */
 export function createFakeArchiver(fileSystem: FileSystem): Archiver {
+  async function unzipFile(
+    archivePath: string,
+    filter: UnzipFileFilter,
+  ): Promise<Unzipped> {
+    const bytes = await fileSystem.readBytes(archivePath);
+    try {
+      return unzipSync(bytes, { filter });
+    } catch (error) {
+      throw new InvalidArchiveError(`Cannot read "${archivePath}": ${error}`);
+    }
+  }
+
   return {
     async zipFile(sourcePath, archivePath) {
       const bytes = await fileSystem.readBytes(sourcePath);
@@ -19,21 +37,21 @@ export function createFakeArchiver(fileSystem: FileSystem): Archiver {
 
     async listMembers(archivePath) {
       const members: ArchiveMember[] = [];
-      unzipSync(await fileSystem.readBytes(archivePath), {
-        filter({ name, originalSize }) {
-          members.push({ name, declaredSize: originalSize });
-          return false;
-        },
+      await unzipFile(archivePath, ({ name, originalSize }) => {
+        members.push({ name, declaredSize: originalSize });
+        return false;
       });
       return members;
     },
 
-    async extractArchive(archivePath, outputDirectory) {
-      const members = unzipSync(await fileSystem.readBytes(archivePath));
-      await fileSystem.createDirectory(outputDirectory);
-      for (const [name, bytes] of Object.entries(members)) {
-        await fileSystem.writeBytes(`${outputDirectory}/${name}`, bytes);
-      }
+    async extractMember(archivePath, memberName, outputDirectory) {
+      const members = await unzipFile(
+        archivePath,
+        ({ name }) => name === memberName,
+      );
+      const outputPath = `${outputDirectory}/${memberName}`;
+      await fileSystem.createDirectory(getParentPath(outputPath));
+      await fileSystem.writeBytes(outputPath, members[memberName]);
     },
   };
 }

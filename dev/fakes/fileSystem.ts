@@ -8,7 +8,7 @@ export function getBaseName(path: string): string {
   return path.slice(path.lastIndexOf('/') + 1);
 }
 
-function getParentPath(path: string): string {
+export function getParentPath(path: string): string {
   return path.slice(0, path.lastIndexOf('/'));
 }
 
@@ -17,6 +17,9 @@ function countBytes(chunks: Uint8Array[]): number {
 }
 
 function concatenateChunks(chunks: Uint8Array[]): Uint8Array {
+  if (chunks.length === 1) {
+    return chunks[0];
+  }
   const bytes = new Uint8Array(countBytes(chunks));
   let offset = 0;
   for (const chunk of chunks) {
@@ -62,9 +65,13 @@ export function createFakeFileSystem(nodes: Map<string, FileNode>): FileSystem {
     getFileSize: async path => countBytes(getChunks(path)),
     readText: async path => strFromU8(concatenateChunks(getChunks(path))),
     readBytes: async path => concatenateChunks(getChunks(path)),
+    readFirstBytes: async (path, byteCount) =>
+      concatenateChunks(getChunks(path)).slice(0, byteCount),
     writeText: async (path, text) => setChunks(path, [strToU8(text)]),
-    appendText: async (path, text) =>
-      setChunks(path, [...getChunks(path), strToU8(text)]),
+    async appendText(path, text) {
+      // In place: the preview's `nodes.set` would store the whole file again.
+      getChunks(path).push(strToU8(text));
+    },
     writeBytes: async (path, bytes) => setChunks(path, [bytes]),
     async moveFile(sourcePath, targetPath) {
       if (nodes.has(targetPath)) {

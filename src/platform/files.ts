@@ -1,5 +1,6 @@
 /** Paths are absolute and have no URL scheme. Text is UTF-8. */
 export interface FileSystem {
+  /** Emptied at every launch. It may not exist yet. */
   cacheDirectory: string;
   /** Private to the app, and never purged by the operating system. */
   dataDirectory: string;
@@ -10,6 +11,8 @@ export interface FileSystem {
   getFileSize(path: string): Promise<number>;
   readText(path: string): Promise<string>;
   readBytes(path: string): Promise<Uint8Array>;
+  /** Returns fewer than `byteCount` bytes when the file is shorter. */
+  readFirstBytes(path: string, byteCount: number): Promise<Uint8Array>;
   writeText(path: string, text: string): Promise<void>;
   appendText(path: string, text: string): Promise<void>;
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
@@ -25,11 +28,22 @@ export interface ArchiveMember {
   declaredSize: number;
 }
 
+/** The file is not a zip archive, or it is damaged or encrypted. */
+export class InvalidArchiveError extends Error {
+  name = 'InvalidArchiveError';
+}
+
+/** Reading rejects with `InvalidArchiveError` when the content is at fault. */
 export interface Archiver {
   /** Zips one file under its base name. `archivePath` must not exist. */
   zipFile(sourcePath: string, archivePath: string): Promise<void>;
   listMembers(archivePath: string): Promise<ArchiveMember[]>;
-  extractArchive(archivePath: string, outputDirectory: string): Promise<void>;
+  /** Writes one member to `outputDirectory`/`memberName`. */
+  extractMember(
+    archivePath: string,
+    memberName: string,
+    outputDirectory: string,
+  ): Promise<void>;
 }
 
 export interface PickedFile {

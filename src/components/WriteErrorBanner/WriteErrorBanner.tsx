@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { MAX_BACKUP_MIB } from '../../domain/backup';
+import {
+  AutomaticBackupError,
+  BackupTooLargeError,
+} from '../../services/backup/errors';
 import { Banner } from '../Banner/Banner';
 
 interface WriteErrorBannerProps {
@@ -17,11 +22,22 @@ export function WriteErrorBanner({
   if (!error) {
     return null;
   }
+  const isBackupError = error instanceof AutomaticBackupError;
+  const isTooLarge =
+    isBackupError && error.cause instanceof BackupTooLargeError;
   return (
     <Banner
       tone="error"
-      title={t('common.errors.writeTitle')}
-      message={t('common.errors.writeHint')}
+      title={
+        isBackupError
+          ? t('backup.errors.snapshot')
+          : t('common.errors.writeTitle')
+      }
+      message={
+        isTooLarge
+          ? t('backup.errors.tooLargeHint', { limit: MAX_BACKUP_MIB })
+          : t('common.errors.writeHint')
+      }
       style={style}
     />
   );
