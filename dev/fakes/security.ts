@@ -22,17 +22,26 @@ export function createFakeSecureStorage(
 
 export interface FakeAuthenticator extends Authenticator {
   biometricResult: AuthenticationResult | 'notEnrolled';
+  screenLockResult: AuthenticationResult;
+  biometricPromptCount: number;
 }
 
 export function createFakeAuthenticator(): FakeAuthenticator {
+  async function promptBiometrics(): Promise<AuthenticationResult> {
+    authenticator.biometricPromptCount += 1;
+    const { biometricResult } = authenticator;
+    return biometricResult === 'notEnrolled' ? 'failed' : biometricResult;
+  }
+
   const authenticator: FakeAuthenticator = {
     biometricResult: 'succeeded',
+    screenLockResult: 'succeeded',
+    biometricPromptCount: 0,
     hasEnrolledBiometrics: async () =>
       authenticator.biometricResult !== 'notEnrolled',
-    async promptBiometrics() {
-      const { biometricResult } = authenticator;
-      return biometricResult === 'notEnrolled' ? 'failed' : biometricResult;
-    },
+    registerBiometrics: promptBiometrics,
+    promptBiometrics,
+    promptScreenLock: async () => authenticator.screenLockResult,
   };
   return authenticator;
 }

@@ -9,11 +9,25 @@ export interface SecureStorage {
   clearSecrets(): Promise<void>;
 }
 
-export type AuthenticationResult = 'succeeded' | 'cancelled' | 'failed';
+export type AuthenticationResult =
+  'succeeded' | 'cancelled' | 'failed' | 'unavailable';
 
+export interface AuthenticationPrompt {
+  title: string;
+  cancel: string;
+}
+
+/** No method rejects. */
 export interface Authenticator {
   hasEnrolledBiometrics(): Promise<boolean>;
-  promptBiometrics(title: string): Promise<AuthenticationResult>;
+  /** Prompts once, and binds `promptBiometrics` to the enrolled biometrics. */
+  registerBiometrics(
+    prompt: AuthenticationPrompt,
+  ): Promise<AuthenticationResult>;
+  /** `unavailable` means that the registration is missing or invalidated. */
+  promptBiometrics(prompt: AuthenticationPrompt): Promise<AuthenticationResult>;
+  /** `unavailable` means that the phone has no screen lock. */
+  promptScreenLock(prompt: AuthenticationPrompt): Promise<AuthenticationResult>;
 }
 
 export interface AppSwitcherCover {

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useTabBarLayout } from '../../styles/layout';
 import { DataSection } from './DataSection';
 import { GeneralSection } from './GeneralSection';
+import { SecuritySection } from './SecuritySection';
 import { SettingsHeader } from './SettingsHeader';
 import { useStyles } from './styles';
 
@@ -13,6 +14,7 @@ export function SettingsScreen(): ReactElement {
     <ScrollView contentContainerStyle={{ paddingBottom: listBottomPadding }}>
       <SettingsHeader />
       <View style={styles.sections}>
+        <SecuritySection />
         <DataSection />
         <GeneralSection />
       </View>

@@ -1,17 +1,59 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export interface LockState {
   isLocked: boolean;
+  /** True in the background, where it is unknown whether the app will lock. */
+  isCovered: boolean;
+  /** Counts down to 0. Passcode input is disabled while it is positive. */
+  lockoutSeconds: number;
   /** File picks and sign-ins that resume after an unlock. */
   externalTaskCount: number;
+  /** True when unlocking must keep the screens as they were. */
+  shouldResume: boolean;
+  /** The React key of the lock screen, which starts anew at each relock. */
+  lockScreenKey: number;
+  /** The React key of the screens. A change returns to Home and closes sheets. */
+  contentKey: number;
 }
 
-const initialState: LockState = { isLocked: false, externalTaskCount: 0 };
+const initialState: LockState = {
+  isLocked: false,
+  isCovered: false,
+  lockoutSeconds: 0,
+  externalTaskCount: 0,
+  shouldResume: false,
+  lockScreenKey: 0,
+  contentKey: 0,
+};
 
 export const lockSlice = createSlice({
   name: 'lock',
   initialState,
   reducers: {
+    coverApp(state, action: PayloadAction<{ isEditorOpen: boolean }>) {
+      state.isCovered = true;
+      if (!state.isLocked) {
+        state.shouldResume =
+          action.payload.isEditorOpen || state.externalTaskCount > 0;
+      }
+    },
+    uncoverApp(state) {
+      state.isCovered = false;
+    },
+    lockApp(state) {
+      state.isLocked = true;
+      state.isCovered = false;
+      state.lockScreenKey += 1;
+    },
+    unlockApp(state) {
+      if (state.isLocked && !state.shouldResume) {
+        state.contentKey += 1;
+      }
+      state.isLocked = false;
+    },
+    setLockoutSeconds(state, action: PayloadAction<number>) {
+      state.lockoutSeconds = action.payload;
+    },
     startExternalTask(state) {
       state.externalTaskCount += 1;
     },
@@ -21,4 +63,12 @@ export const lockSlice = createSlice({
   },
 });
 
-export const { startExternalTask, finishExternalTask } = lockSlice.actions;
+export const {
+  coverApp,
+  uncoverApp,
+  lockApp,
+  unlockApp,
+  setLockoutSeconds,
+  startExternalTask,
+  finishExternalTask,
+} = lockSlice.actions;
