@@ -1,0 +1,21 @@
+<?xml version="1.0" encoding="utf-8"?>
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="108dp"
+    android:height="108dp"
+    android:viewportWidth="216"
+    android:viewportHeight="216">
+    <group
+        android:translateX="108"
+        android:translateY="108">
+        <path
+            android:pathData="M47,0h0.01M46.3,8.2h0.01M44.2,16.1h0.01M40.7,23.5h0.01M36,30.2h0.01M30.2,36h0.01M23.5,40.7h0.01M16.1,44.2h0.01M8.2,46.3h0.01M0,47h0.01M-8.2,46.3h0.01M-16.1,44.2h0.01M-23.5,40.7h0.01M-30.2,36h0.01M-36,30.2h0.01M-40.7,23.5h0.01M-44.2,16.1h0.01M-46.3,8.2h0.01M-47,0h0.01M-46.3,-8.2h0.01M-44.2,-16.1h0.01M-40.7,-23.5h0.01M-36,-30.2h0.01M-30.2,-36h0.01M-23.5,-40.7h0.01M-16.1,-44.2h0.01M-8.2,-46.3h0.01M0,-47h0.01M8.2,-46.3h0.01M16.1,-44.2h0.01M23.5,-40.7h0.01M30.2,-36h0.01M36,-30.2h0.01M40.7,-23.5h0.01M44.2,-16.1h0.01M46.3,-8.2h0.01"
+            android:strokeColor="#252233"
+            android:strokeLineCap="round"
+            android:strokeWidth="3" />
+        <path
+            android:pathData="M-7,-26L-15,26M15,-26L7,26M-23,-10H27M-27,10H23"
+            android:strokeColor="#252233"
+            android:strokeLineCap="round"
+            android:strokeWidth="9" />
+    </group>
+</vector>
