@@ -1,45 +1,70 @@
-import { getBudgetedAmount, type BudgetProgress } from '../domain/budgets';
+import {
+  compareBudgets,
+  getBudgetedAmount,
+  getSpentAmount,
+  type BudgetProgress,
+  type Spending,
+} from '../domain/budgets';
 import { getMonthKey, getMonthRange } from '../domain/dates';
 import type { Budget, MonthKey } from '../domain/types';
 import { BOOK_KEY_SQL } from './books';
 import type { Database, SqlReader, Transaction } from './database';
 import type { EntryInput } from './entries';
 import { findEntry } from './findEntry';
+import { getTagRanking } from './ranking';
 import { insertMissingTags } from './tags';
+import { getMonthTotals } from './totals';
 
 export interface ExceededBudget extends Budget {
   /** The spending above `limitMinor`. Positive. */
   excessMinor: number;
 }
 
-/** Lists the whole-book budget first, then the rest by spent share. */
-export function listBudgetProgress(
+/**
+ * Returns the spending of the whole book, followed by that of each tag in the
+ * month's ranking.
+ */
+export async function listMonthSpending(
+  reader: SqlReader,
+  bookId: string,
+  month: MonthKey,
+): Promise<Spending[]> {
+  const [totals, ranking] = await Promise.all([
+    getMonthTotals(reader, bookId, month),
+    getTagRanking(reader, bookId, getMonthRange(month), 'expense'),
+  ]);
+  return [
+    { tagName: null, spentMinor: totals.expenseMinor },
+    ...ranking
+      .filter(row => row.tagName !== null)
+      .map(row => ({ tagName: row.tagName, spentMinor: row.totalMinor })),
+  ];
+}
+
+/** Lists the budgets of one book in the order of `compareBudgets`. */
+export async function listBudgetProgress(
   reader: SqlReader,
   bookId: string,
   month: MonthKey,
 ): Promise<BudgetProgress[]> {
-  const { startDate, endDate } = getMonthRange(month);
-  return reader.selectRows<BudgetProgress>(
-    `WITH expense AS (
-       SELECT id, amount_minor FROM entry
-       WHERE book_id = ${BOOK_KEY_SQL} AND date BETWEEN ? AND ?
-         AND type = 'expense'
-     ), spending (tag_id, total_minor) AS (
-       SELECT tag_id, sum(amount_minor)
-       FROM expense CROSS JOIN entry_tag ON entry_id = expense.id
-       GROUP BY tag_id
-       UNION ALL SELECT NULL, sum(amount_minor) FROM expense
-     )
-     SELECT budget.uuid AS id, book.uuid AS bookId, tag.name AS tagName,
-       limit_minor AS limitMinor, ifnull(total_minor, 0) AS spentMinor
+  const budgets = await reader.selectRows<Budget>(
+    `SELECT budget.uuid AS id, book.uuid AS bookId, tag.name AS tagName,
+       limit_minor AS limitMinor
      FROM budget
-     JOIN book ON book.id = budget.book_id
-     LEFT JOIN tag ON tag.id = budget.tag_id
-     LEFT JOIN spending ON spending.tag_id IS budget.tag_id
-     WHERE book.uuid = ?
-     ORDER BY tagName IS NOT NULL, 1.0 * spentMinor / limitMinor DESC, tagName`,
-    [bookId, startDate, endDate, bookId],
+     JOIN book ON book.id = book_id LEFT JOIN tag ON tag.id = tag_id
+     WHERE book.uuid = ? ORDER BY tagName`,
+    [bookId],
   );
+  if (budgets.length === 0) {
+    return [];
+  }
+  const spending = await listMonthSpending(reader, bookId, month);
+  return budgets
+    .map(budget => ({
+      ...budget,
+      spentMinor: getSpentAmount(spending, budget.tagName),
+    }))
+    .sort(compareBudgets);
 }
 
 /**

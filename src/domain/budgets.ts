@@ -6,6 +6,8 @@ export interface BudgetProgress extends Budget {
   spentMinor: number;
 }
 
+export type Spending = Pick<BudgetProgress, 'tagName' | 'spentMinor'>;
+
 export type BudgetStatus = 'onTrack' | 'almostSpent' | 'over';
 
 const ALMOST_SPENT_PERCENT = 80;
@@ -30,6 +32,24 @@ export function getRemainingAmount(budget: BudgetProgress): number {
 /** Returns the spent share of the limit, clamped to 1. */
 export function getSpentFraction(budget: BudgetProgress): number {
   return Math.min(budget.spentMinor / budget.limitMinor, 1);
+}
+
+/** Orders the whole-book budget first, then the largest spent share first. */
+export function compareBudgets(
+  first: BudgetProgress,
+  second: BudgetProgress,
+): number {
+  return (
+    Number(second.tagName === null) - Number(first.tagName === null) ||
+    second.spentMinor / second.limitMinor - first.spentMinor / first.limitMinor
+  );
+}
+
+export function getSpentAmount(
+  spending: Spending[],
+  tagName: Budget['tagName'],
+): number {
+  return spending.find(row => row.tagName === tagName)?.spentMinor ?? 0;
 }
 
 /** Counts the days from `today` to the end of its month, both inclusive. */

@@ -6,9 +6,10 @@ import {
 import {
   deleteBudget,
   listBudgetProgress,
+  listMonthSpending,
   saveBudget,
 } from '../database/budgets';
-import type { BudgetProgress } from '../domain/budgets';
+import type { BudgetProgress, Spending } from '../domain/budgets';
 import type { Budget, MonthKey } from '../domain/types';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useDatabase } from './useServiceContext';
@@ -27,6 +28,15 @@ export function useBudgetProgress(
           ? previousBudgets
           : undefined,
     },
+  );
+}
+
+export function useMonthSpending(
+  bookId: string,
+  month: MonthKey,
+): UseQueryResult<Spending[]> {
+  return useDatabaseQuery(['monthSpending', bookId, month], database =>
+    listMonthSpending(database, bookId, month),
   );
 }
 
