@@ -8,7 +8,7 @@ import {
   shiftDate,
   shiftMonth,
 } from './dates';
-import type { Frequency, LocalDate, RecurringRule } from './types';
+import type { Frequency, LocalDate, RecurringRule, Totals } from './types';
 
 type Recurrence = Pick<RecurringRule, 'frequency' | 'anchorDate'>;
 export type Schedule = Recurrence & Pick<RecurringRule, 'nextDate'>;
@@ -74,6 +74,14 @@ export function advanceSchedule<Rule extends Schedule>(
   return { ...rule, nextDate: getOccurrence(rule, index) };
 }
 
+/** Moves `nextDate` to the first occurrence on or after `today`. */
+export function skipPastOccurrences<Rule extends Schedule>(
+  rule: Rule,
+  today: LocalDate,
+): Rule {
+  return advanceSchedule(rule, shiftDate(today, -1));
+}
+
 /** Lists the occurrences from `nextDate` through `endDate`. */
 export function listOccurrences(
   schedule: Schedule,
@@ -86,6 +94,22 @@ export function listOccurrences(
     cursor = advanceSchedule(cursor, cursor.nextDate);
   }
   return dates;
+}
+
+/** Sums what the active `rules` have yet to post through `endDate`. */
+export function getUpcomingTotals(
+  rules: RecurringRule[],
+  endDate: LocalDate,
+): Totals {
+  const sums = { income: 0, expense: 0 };
+  for (const rule of rules.filter(({ isPaused }) => !isPaused)) {
+    sums[rule.type] += rule.amountMinor * listOccurrences(rule, endDate).length;
+  }
+  return {
+    incomeMinor: sums.income,
+    expenseMinor: sums.expense,
+    balanceMinor: sums.income - sums.expense,
+  };
 }
 
 /**

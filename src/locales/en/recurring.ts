@@ -1,4 +1,21 @@
 export const recurring = {
+  title: 'Recurring entries',
+  upcoming: 'Still to come in {{month}}',
+  upcomingByType: '{{income}} in · {{expense}} out',
+  nextInMonth: 'Next in {{month}}',
+  nextOn: 'Next on {{date}}',
+  paused: 'Paused',
+  emptyTitle: 'Nothing repeats yet',
+  emptyHint:
+    'Set rent, pay or a subscription to repeat, and it is added to {{book}} on its date.',
+  sheetTitle: 'Recurring entry',
+  editHint: 'Changes apply to future entries',
+  pause: 'Pause',
+  pauseHint: 'Adds no entries until you resume',
+  resume: 'Resume',
+  resumeHint: 'Continues on {{date}}, skipping the paused time',
+  deleteTitle: 'Delete this recurring entry?',
+  deleteMessage: 'It stops repeating. The entries it has already added stay.',
   frequencies: {
     daily: 'Daily',
     weekly: 'Weekly',

@@ -5,11 +5,12 @@ import {
   findRecurringRule,
   upsertRecurringRule,
 } from '../../database/recurringRules';
-import { shiftDate, toLocalDate } from '../../domain/dates';
+import { toLocalDate } from '../../domain/dates';
 import {
   advanceSchedule,
   applyScheduleEdit,
   createSchedule,
+  skipPastOccurrences,
   type Schedule,
 } from '../../domain/recurrence';
 import type { Frequency, LocalDate, RecurringRule } from '../../domain/types';
@@ -40,17 +41,11 @@ export function saveRepeatingEntry(
   const { entry } = repeatingEntry;
   const today = toLocalDate(platform.clock.getNow());
   return database.runTransaction(async transaction => {
-    const { frequency, anchorDate, nextDate } = await getEntrySchedule(
-      transaction,
-      repeatingEntry,
-      today,
-    );
+    const schedule = await getEntrySchedule(transaction, repeatingEntry, today);
     await upsertEntries(transaction, [{ ...entry, isRecurring: true }]);
     await upsertRecurringRule(transaction, {
+      ...schedule,
       ...entry,
-      frequency,
-      anchorDate,
-      nextDate,
       isPaused: false,
     });
   });
@@ -61,24 +56,15 @@ export function saveRecurringRule(
   { database }: ServiceContext,
   { initialRule, values }: RuleEdit,
 ): Promise<void> {
-  return updateRule(database, initialRule.id, storedRule => {
-    const { frequency, anchorDate, nextDate } = applyScheduleEdit(
-      storedRule,
-      initialRule,
-      values,
-    );
-    const { type, amountMinor, note, tagNames } = values;
-    return {
-      ...storedRule,
-      type,
-      amountMinor,
-      note,
-      tagNames,
-      frequency,
-      anchorDate,
-      nextDate,
-    };
-  });
+  const { type, amountMinor, note, tagNames } = values;
+  return updateRule(database, initialRule.id, storedRule => ({
+    ...storedRule,
+    ...applyScheduleEdit(storedRule, initialRule, values),
+    type,
+    amountMinor,
+    note,
+    tagNames,
+  }));
 }
 
 export function pauseRecurringRule(
@@ -93,9 +79,9 @@ export function resumeRecurringRule(
   { database, platform }: ServiceContext,
   ruleId: string,
 ): Promise<void> {
-  const yesterday = shiftDate(toLocalDate(platform.clock.getNow()), -1);
+  const today = toLocalDate(platform.clock.getNow());
   return updateRule(database, ruleId, rule =>
-    advanceSchedule({ ...rule, isPaused: false }, yesterday),
+    skipPastOccurrences({ ...rule, isPaused: false }, today),
   );
 }
 
@@ -121,9 +107,7 @@ async function getEntrySchedule(
     return isRepeatedSave ? storedRule : advanceSchedule(schedule, today);
   }
   const storedEntry = await findEntry(reader, entry.id);
-  return storedEntry
-    ? advanceSchedule(schedule, shiftDate(today, -1))
-    : schedule;
+  return storedEntry ? skipPastOccurrences(schedule, today) : schedule;
 }
 
 function updateRule(

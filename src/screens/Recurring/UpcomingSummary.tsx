@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AmountText } from '../../components/AmountText/AmountText';
+import { AppText } from '../../components/AppText/AppText';
+import { Skeleton } from '../../components/Skeleton/Skeleton';
+import { getMonthKey, getMonthRange } from '../../domain/dates';
+import { getUpcomingTotals } from '../../domain/recurrence';
+import type { RecurringRule } from '../../domain/types';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useToday';
+import { CONTROL_MAX_FONT_SCALE } from '../../styles/layout';
+import { typography } from '../../styles/tokens';
+import { useStyles } from './styles';
+
+interface UpcomingSummaryProps {
+  /** Undefined while loading. */
+  rules: RecurringRule[] | undefined;
+  currency: string;
+}
+
+const LABEL_PROPS = {
+  variant: 'label',
+  color: 'textOnHeaderSecondary',
+  maxFontSizeMultiplier: CONTROL_MAX_FONT_SCALE,
+} as const;
+
+export function UpcomingSummary({
+  rules,
+  currency,
+}: UpcomingSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatAmount, formatMonth } = useFormatter();
+  const month = getMonthKey(useToday());
+  const totals =
+    rules && getUpcomingTotals(rules, getMonthRange(month).endDate);
+  return (
+    <View accessible style={styles.summary}>
+      <AppText {...LABEL_PROPS}>
+        {t('recurring.upcoming', { month: formatMonth(month, 'month') })}
+      </AppText>
+      {totals ? (
+        <AmountText
+          amountMinor={totals.balanceMinor}
+          currency={currency}
+          variant="display"
+          color="textOnHeader"
+          maxWidth="fill"
+        />
+      ) : (
+        <Skeleton
+          width="50%"
+          height={typography.display.lineHeight}
+          color="headerControl"
+        />
+      )}
+      {totals && totals.incomeMinor > 0 && totals.expenseMinor > 0 && (
+        <AppText {...LABEL_PROPS}>
+          {t('recurring.upcomingByType', {
+            income: formatAmount(totals.incomeMinor, currency),
+            expense: formatAmount(totals.expenseMinor, currency),
+          })}
+        </AppText>
+      )}
+    </View>
+  );
+}
