@@ -8,6 +8,7 @@ import type { SecureStorage } from '../../src/platform/security';
 
 export interface FakeBackupRemote extends BackupRemote {
   isOffline: boolean;
+  isFull: boolean;
 }
 
 /** Keeps files in memory. Linking succeeds without a browser. */
@@ -32,6 +33,7 @@ export function createFakeBackupRemote(
 
   const remote: FakeBackupRemote = {
     isOffline: false,
+    isFull: false,
     async linkAccount() {
       assertOnline();
       await secureStorage.setSecret('dropboxToken', 'fake-token');
@@ -40,6 +42,9 @@ export function createFakeBackupRemote(
     unlinkAccount: () => secureStorage.removeSecret('dropboxToken'),
     async uploadBackup(name, bytes) {
       await assertAuthorized();
+      if (remote.isFull) {
+        throw new BackupRemoteError('insufficientSpace', 'isFull is true');
+      }
       const backup = {
         path: `/${files.length}/${name}`,
         name,

@@ -1,4 +1,4 @@
-import { strFromU8, strToU8 } from 'fflate';
+import { strToU8 } from 'fflate';
 import type { FileSystem } from '../../src/platform/files';
 
 /** A file is the list of chunks that were written to it. */
@@ -63,7 +63,6 @@ export function createFakeFileSystem(nodes: Map<string, FileNode>): FileSystem {
         .filter(childPath => getParentPath(childPath) === path)
         .map(getBaseName),
     getFileSize: async path => countBytes(getChunks(path)),
-    readText: async path => strFromU8(concatenateChunks(getChunks(path))),
     readBytes: async path => concatenateChunks(getChunks(path)),
     readFirstBytes: async (path, byteCount) =>
       concatenateChunks(getChunks(path)).slice(0, byteCount),

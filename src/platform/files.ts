@@ -9,7 +9,6 @@ export interface FileSystem {
   /** Returns the names of the children; none when `path` does not exist. */
   listDirectory(path: string): Promise<string[]>;
   getFileSize(path: string): Promise<number>;
-  readText(path: string): Promise<string>;
   readBytes(path: string): Promise<Uint8Array>;
   /** Returns fewer than `byteCount` bytes when the file is shorter. */
   readFirstBytes(path: string, byteCount: number): Promise<Uint8Array>;

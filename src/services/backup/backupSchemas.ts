@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { isCurrencyCode } from '../../domain/currencies';
 import { isValidLocalDate } from '../../domain/dates';
 import { MAX_AMOUNT_MINOR } from '../../domain/money';
+import { FREQUENCIES } from '../../domain/recurrence';
 import {
   MAX_TAGS_PER_ENTRY,
   normalizeTagName,
@@ -110,7 +111,7 @@ export const recurringRuleSchema = z.object({
     .array(reference)
     .max(MAX_TAGS_PER_ENTRY)
     .refine(ids => new Set(ids).size === ids.length, 'must be distinct'),
-  frequency: z.enum(['daily', 'weekly', 'biweekly', 'monthly', 'yearly']),
+  frequency: z.enum(FREQUENCIES),
   anchorDate: localDate,
   nextDate: localDate,
   isPaused: z.boolean(),
