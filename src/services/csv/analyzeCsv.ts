@@ -1,0 +1,91 @@
+import type { SqlReader } from '../../database/database';
+import { processInBatches } from '../batches';
+import { createColumnLayout } from './columnLayout';
+import { findMissingRole } from './columnRoles';
+import { guessColumnRoles } from './guessColumnRoles';
+import { buildImportPlan } from './importPlan';
+import {
+  createCurrencyResolver,
+  listCurrencyQuestions,
+} from './questions/currency';
+import { listDateQuestions } from './questions/dateOrder';
+import { listSeparatorQuestions } from './questions/decimalSeparator';
+import { listTypeQuestions } from './questions/entryType';
+import { readRecords } from './readRecords';
+import { createRecordConverter } from './recordConverter';
+import type {
+  Answers,
+  CsvAnalysis,
+  CsvTable,
+  ImportOptions,
+  PlannedEntry,
+  Question,
+} from './types';
+
+export function createImportOptions(
+  table: CsvTable,
+  defaults: Pick<ImportOptions, 'defaultCurrency' | 'newBookPrefix'>,
+): ImportOptions {
+  return {
+    ...defaults,
+    columnRoles: guessColumnRoles(table.columns),
+    answers: {},
+    targetBookIds: {},
+    disabledSkipReasons: [],
+  };
+}
+
+/** Returns the plan for `table`, or what the user must settle first. */
+export async function analyzeCsv(
+  reader: SqlReader,
+  table: CsvTable,
+  options: ImportOptions,
+): Promise<CsvAnalysis> {
+  const role = findMissingRole(options.columnRoles);
+  if (role && table.rows.length > 0) {
+    return { status: 'missingColumn', role, questions: [] };
+  }
+  const layout = createColumnLayout(table.columns, options.columnRoles);
+  const resolveCurrency = createCurrencyResolver(options);
+  const { records, skippedRows } = await readRecords(
+    table,
+    layout,
+    options.disabledSkipReasons,
+  );
+  const questions = [
+    ...listDateQuestions(records, options.answers),
+    ...listCurrencyQuestions(records, resolveCurrency),
+    ...listSeparatorQuestions(records, options.answers, {
+      resolveCurrency,
+      isOwnExport: layout.isOwnExport,
+    }),
+    ...listTypeQuestions(records, options.answers),
+  ];
+  const question = questions.find(({ answer }) => answer === undefined);
+  if (question) {
+    return { status: 'openQuestion', question, questions };
+  }
+
+  const answers = collectAnswers(questions);
+  const convertRecord = createRecordConverter(layout, answers, resolveCurrency);
+  const entries: PlannedEntry[] = [];
+  await processInBatches(records, batch => {
+    for (const record of batch) {
+      const result = convertRecord(record);
+      if (typeof result === 'string') {
+        skippedRows.push({ ...record.row, reason: result });
+      } else {
+        entries.push(result);
+      }
+    }
+  });
+  const plan = await buildImportPlan(reader, { entries, skippedRows }, options);
+  return { status: 'ready', plan, questions };
+}
+
+function collectAnswers(questions: Question[]): Answers {
+  return questions.reduce<Answers>(
+    (answers, { key, answer }) => Object.assign(answers, { [key]: answer }),
+    {},
+  );
+}

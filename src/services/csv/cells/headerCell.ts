@@ -1,0 +1,34 @@
+import { COLUMN_ROLES, type ColumnRole } from '../types';
+import { COLUMN_NAMES } from '../vocabulary/columnNames';
+import { listCurrencyCodes } from '../vocabulary/currencySymbols';
+import { normalizeKeyword } from '../vocabulary/keywords';
+
+interface HeaderCell {
+  /** The normalized name without its currency. */
+  keyword: string;
+  /** The currency code or symbol in the name, or an empty string. */
+  currencyMark: string;
+}
+
+/** Splits a name such as "Betrag (EUR)" or "Amount in €". */
+export function parseHeaderCell(cell: string): HeaderCell {
+  const words = normalizeKeyword(cell).split(' ');
+  const mark = words.find(word => listCurrencyCodes(word).length > 0);
+  if (mark === undefined) {
+    return { keyword: words.join(' '), currencyMark: '' };
+  }
+  const name = words.filter(word => word !== mark).join(' ');
+  return {
+    keyword: listRoles(name).length > 0 ? name : name.replace(/ in$/, ''),
+    currencyMark: mark.toUpperCase(),
+  };
+}
+
+/** Lists the roles whose header names include the one in `cell`. */
+export function listHeaderRoles(cell: string): ColumnRole[] {
+  return listRoles(parseHeaderCell(cell).keyword);
+}
+
+function listRoles(keyword: string): ColumnRole[] {
+  return COLUMN_ROLES.filter(role => COLUMN_NAMES[role].includes(keyword));
+}

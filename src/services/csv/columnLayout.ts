@@ -1,0 +1,63 @@
+import type { EntryType } from '../../domain/types';
+import { parseHeaderCell } from './cells/headerCell';
+import { AMOUNT_ROLES, listColumnIndexes } from './columnRoles';
+import { isOwnExport } from './csvFormat';
+import type { ColumnRole, CsvColumn, CsvRow } from './types';
+import { LABEL_COLUMN_NAMES } from './vocabulary/columnNames';
+
+export interface AmountColumn {
+  index: number;
+  /** Undefined for a column that holds both types. */
+  type: EntryType | undefined;
+  /** The currency code or symbol in the header, or an empty string. */
+  currencyMark: string;
+}
+
+/** The column mapping in the form in which rows are read. */
+export interface ColumnLayout {
+  /** Our own export is read literally: no markers and no text clean-up. */
+  isOwnExport: boolean;
+  amountColumns: AmountColumn[];
+  indexes: Record<'note' | 'tags' | 'category' | 'anyCell', number[]>;
+  /** Returns the trimmed cell, or an empty string when there is none. */
+  getCell(row: CsvRow, role: ColumnRole): string;
+}
+
+const TYPES_BY_ROLE: Partial<Record<ColumnRole, EntryType>> = {
+  expenseAmount: 'expense',
+  incomeAmount: 'income',
+};
+
+export function createColumnLayout(
+  columns: CsvColumn[],
+  roles: ColumnRole[],
+): ColumnLayout {
+  const headers = columns.map(column => parseHeaderCell(column.name));
+  const indexesByRole = new Map(roles.map((role, index) => [role, index]));
+  const tagIndexes = listColumnIndexes(roles, 'tags');
+  return {
+    isOwnExport: isOwnExport(columns),
+    amountColumns: listColumnIndexes(roles, ...AMOUNT_ROLES).map(index => ({
+      index,
+      type: TYPES_BY_ROLE[roles[index]],
+      currencyMark: headers[index].currencyMark,
+    })),
+    indexes: {
+      note: listColumnIndexes(roles, 'note'),
+      tags: tagIndexes,
+      category: tagIndexes.filter(
+        index => !LABEL_COLUMN_NAMES.includes(headers[index].keyword),
+      ),
+      anyCell: [...roles.keys()],
+    },
+    getCell(row, role) {
+      const index = indexesByRole.get(role);
+      return index === undefined ? '' : (row.cells[index] ?? '').trim();
+    },
+  };
+}
+
+/** A row may be shorter than the header; its missing cells are empty. */
+export function getCells(row: CsvRow, indexes: number[]): string[] {
+  return indexes.map(index => row.cells[index] ?? '');
+}

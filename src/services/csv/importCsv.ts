@@ -1,0 +1,45 @@
+import { upsertBook } from '../../database/books';
+import type { Database } from '../../database/database';
+import { upsertEntries, type EntryInput } from '../../database/entries';
+import { createId } from '../../domain/ids';
+import type { ProgressListener } from '../../domain/types';
+import { processInBatches } from '../batches';
+import type { ImportPlan, PlannedEntry } from './types';
+
+/** Writes the new books and the entries of `plan` in one transaction. */
+export function importCsv(
+  database: Database,
+  plan: ImportPlan,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  return database.runTransaction(async transaction => {
+    let writtenCount = 0;
+    for (const { book, isNewBook, entries } of plan.targets) {
+      if (isNewBook) {
+        await upsertBook(transaction, book);
+      }
+      await processInBatches(entries, async batch => {
+        const inputs = batch.map(entry => toEntryInput(entry, book.id));
+        await upsertEntries(transaction, inputs);
+        writtenCount += batch.length;
+        onProgress?.(writtenCount / plan.entryCount);
+      });
+    }
+  });
+}
+
+function toEntryInput(
+  { type, amountMinor, date, note, tagNames }: PlannedEntry,
+  bookId: string,
+): EntryInput {
+  return {
+    id: createId(),
+    bookId,
+    type,
+    amountMinor,
+    date,
+    note,
+    tagNames,
+    isRecurring: false,
+  };
+}

@@ -1,0 +1,76 @@
+import { getFractionDigits } from '../../../domain/currencies';
+import { isAmbiguousAmount } from '../cells/amountCell';
+import type { CsvRecord } from '../recordParser';
+import type { Answers, DecimalSeparator, Question } from '../types';
+import type { CurrencyResolver } from './currency';
+
+interface SeparatorContext {
+  resolveCurrency: CurrencyResolver;
+  isOwnExport: boolean;
+}
+
+/** The digits after the separator of an ambiguous number such as "1,750". */
+const GROUP_LENGTH = 3;
+
+/** Returns no question when no amount depends on the separator. */
+export function listSeparatorQuestions(
+  records: CsvRecord[],
+  answers: Answers,
+  context: SeparatorContext,
+): Question[] {
+  const example = records.find(record => isAmbiguousAmount(record.amount));
+  if (!example) {
+    return [];
+  }
+  return [
+    {
+      key: 'decimalSeparator',
+      kind: 'decimalSeparator',
+      choices: ['point', 'comma'],
+      answer: answers.decimalSeparator ?? detectSeparator(records, context),
+      example: { line: example.row.line, text: example.amount.text },
+    },
+  ];
+}
+
+function detectSeparator(
+  records: CsvRecord[],
+  context: SeparatorContext,
+): DecimalSeparator | undefined {
+  const evidence = records.map(record => getEvidence(record, context));
+  const separator = evidence.find(value => value !== null);
+  if (!separator || evidence.some(value => value && value !== separator)) {
+    return undefined;
+  }
+  // Some apps group with the same character: "1.750" beside "12.5". Three
+  // decimals are accepted only when an unambiguous amount has them too.
+  const longFractionEvidence = evidence.filter(
+    (_, index) =>
+      records[index].amount.readings[separator].scale >= GROUP_LENGTH,
+  );
+  return longFractionEvidence.length === 0 ||
+    longFractionEvidence.includes(separator)
+    ? separator
+    : undefined;
+}
+
+/** Returns the separator that the amount or currency of `record` implies. */
+function getEvidence(
+  record: CsvRecord,
+  { resolveCurrency, isOwnExport }: SeparatorContext,
+): DecimalSeparator | null {
+  const { amount } = record;
+  const code = isAmbiguousAmount(amount) && resolveCurrency(record).code;
+  if (!code) {
+    return amount.impliedSeparator;
+  }
+  const hasPoint = amount.readings.point.scale > amount.readings.comma.scale;
+  const fractionDigits = getFractionDigits(code);
+  if (fractionDigits === 0) {
+    return hasPoint ? 'comma' : 'point';
+  }
+  if (fractionDigits === GROUP_LENGTH && isOwnExport) {
+    return hasPoint ? 'point' : 'comma';
+  }
+  return null;
+}

@@ -1,0 +1,138 @@
+import type { EntryType } from '../../domain/types';
+import {
+  isZeroAmount,
+  parseAmountCell,
+  type AmountCell,
+} from './cells/amountCell';
+import { createDateParser, type DateCell } from './cells/dateCell';
+import { getCells, type AmountColumn, type ColumnLayout } from './columnLayout';
+import { memoize } from './memoize';
+import type {
+  ColumnRole,
+  CsvRow,
+  OptionalSkipReason,
+  SkipReason,
+} from './types';
+import { normalizeKeyword } from './vocabulary/keywords';
+import { ROW_MARKERS } from './vocabulary/rowMarkers';
+import { FLAGS_BY_WORD, ROW_TYPES_BY_WORD } from './vocabulary/typeWords';
+
+/** A row with a date and an amount, whose meaning may depend on answers. */
+export interface CsvRecord {
+  row: CsvRow;
+  date: DateCell;
+  amount: AmountCell;
+  /** The type that a type word, a flag or the amount's column states. */
+  declaredType: EntryType | undefined;
+  /** The normalized text of the type column, or an empty string. */
+  typeWord: string;
+  /** From the currency column, the amount and the amount's header. */
+  currencyMarks: string[];
+  noteParts: string[];
+}
+
+/** Accounting formats write a zero as a dash, such as "$ -". */
+const EMPTY_AMOUNT_PATTERN = /^[\s$€£¥₩–—-]*$/;
+
+export function createRecordParser(
+  layout: ColumnLayout,
+  disabledSkipReasons: OptionalSkipReason[],
+): (row: CsvRow) => CsvRecord | SkipReason {
+  const parseDate = createDateParser();
+  const getKeyword = memoize(normalizeKeyword);
+
+  function getFlag(row: CsvRow, role: ColumnRole): boolean | undefined {
+    return FLAGS_BY_WORD.get(getKeyword(layout.getCell(row, role)));
+  }
+
+  function findMarker(row: CsvRow, typeWord: string): SkipReason | undefined {
+    const reasons = layout.isOwnExport ? [] : listTextMarkers(row, layout);
+    const isTransferType = ROW_TYPES_BY_WORD.get(typeWord) === 'transfer';
+    if (isTransferType || getFlag(row, 'transferFlag')) {
+      reasons.unshift('transfer');
+    }
+    if (getFlag(row, 'excludedFlag')) {
+      reasons.push('excluded');
+    }
+    return disabledSkipReasons.includes(reasons[0]) ? undefined : reasons[0];
+  }
+
+  function getStatedType(row: CsvRow, typeWord: string): EntryType | undefined {
+    const isIncome = getFlag(row, 'incomeFlag');
+    if (isIncome !== undefined) {
+      return isIncome ? 'income' : 'expense';
+    }
+    const rowType = ROW_TYPES_BY_WORD.get(typeWord);
+    return rowType === 'transfer' ? undefined : rowType;
+  }
+
+  return row => {
+    const typeWord = getKeyword(layout.getCell(row, 'type'));
+    const marker = findMarker(row, typeWord);
+    if (marker || hasShiftedCells(row, layout)) {
+      return marker ?? 'fieldCountMismatch';
+    }
+    const dateText = layout.getCell(row, 'date');
+    const date = parseDate(dateText);
+    if (!date) {
+      return dateText === '' ? 'missingDate' : 'unreadableDate';
+    }
+    const amountResult = findAmount(row, layout.amountColumns);
+    if (typeof amountResult === 'string') {
+      return amountResult;
+    }
+    const { amount, column } = amountResult;
+    const hasTwoAmountColumns = layout.amountColumns.length > 1;
+    return {
+      row,
+      date,
+      amount,
+      declaredType: hasTwoAmountColumns
+        ? column.type
+        : (getStatedType(row, typeWord) ?? column.type),
+      typeWord,
+      currencyMarks: [
+        layout.getCell(row, 'currency'),
+        amount.currencyMark,
+        column.currencyMark,
+      ].filter(mark => mark !== ''),
+      noteParts: getCells(row, layout.indexes.note),
+    };
+  };
+}
+
+function listTextMarkers(
+  row: CsvRow,
+  layout: ColumnLayout,
+): OptionalSkipReason[] {
+  return ROW_MARKERS.filter(({ scope, pattern }) =>
+    layout.indexes[scope].some(index => pattern.test(row.cells[index] ?? '')),
+  ).map(marker => marker.reason);
+}
+
+/** True when a missing field has moved a number into a text column. */
+function hasShiftedCells(row: CsvRow, { indexes }: ColumnLayout): boolean {
+  return (
+    row.cells.length < indexes.anyCell.length &&
+    getCells(row, [...indexes.note, ...indexes.tags]).some(parseAmountCell)
+  );
+}
+
+/** Finds the only amount of `row` that is not empty or zero. */
+function findAmount(
+  row: CsvRow,
+  columns: AmountColumn[],
+): { amount: AmountCell; column: AmountColumn } | SkipReason {
+  const matches = [];
+  for (const column of columns) {
+    const cell = row.cells[column.index] ?? '';
+    const amount = parseAmountCell(cell);
+    if (!amount && !EMPTY_AMOUNT_PATTERN.test(cell)) {
+      return 'unreadableAmount';
+    }
+    if (amount && !isZeroAmount(amount)) {
+      matches.push({ amount, column });
+    }
+  }
+  return matches.length > 1 ? 'twoAmounts' : (matches[0] ?? 'missingAmount');
+}

@@ -1,0 +1,56 @@
+import { isCurrencyCode } from '../../../domain/currencies';
+
+/** Keys are uppercase and have no full stop. */
+const CODES_BY_SYMBOL = new Map(
+  Object.entries({
+    $: 'USD CAD AUD NZD SGD HKD TWD MXN ARS CLP COP UYU DOP JMD TTD FJD NAD',
+    US$: 'USD',
+    C$: 'CAD NIO',
+    CA$: 'CAD',
+    A$: 'AUD',
+    AU$: 'AUD',
+    NZ$: 'NZD',
+    S$: 'SGD',
+    HK$: 'HKD',
+    NT$: 'TWD',
+    MX$: 'MXN',
+    R$: 'BRL',
+    '€': 'EUR',
+    EURO: 'EUR',
+    '£': 'GBP',
+    '¥': 'JPY CNY',
+    円: 'JPY',
+    元: 'CNY TWD',
+    '₩': 'KRW',
+    원: 'KRW',
+    '₹': 'INR',
+    RS: 'INR PKR LKR NPR MUR',
+    '₽': 'RUB',
+    '₴': 'UAH',
+    '₺': 'TRY',
+    TL: 'TRY',
+    '₪': 'ILS',
+    '₫': 'VND',
+    Đ: 'VND',
+    '฿': 'THB',
+    '₱': 'PHP',
+    '₦': 'NGN',
+    RM: 'MYR',
+    RP: 'IDR',
+    R: 'ZAR',
+    FR: 'CHF',
+    KR: 'SEK NOK DKK ISK',
+    ZŁ: 'PLN',
+    KČ: 'CZK',
+    FT: 'HUF',
+    LEI: 'RON MDL',
+  }),
+);
+
+/** Lists the currencies that a code or symbol can mean; none for other text. */
+export function listCurrencyCodes(mark: string): string[] {
+  const key = mark.normalize('NFKC').toUpperCase().replace(/[\s.]/g, '');
+  return isCurrencyCode(key)
+    ? [key]
+    : (CODES_BY_SYMBOL.get(key)?.split(' ') ?? []);
+}

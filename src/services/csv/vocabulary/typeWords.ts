@@ -1,0 +1,37 @@
+import type { RowType } from '../types';
+import { parseKeywords } from './keywords';
+
+const TYPE_WORDS: [RowType, string][] = [
+  [
+    'expense',
+    `expense, expenses, exp, debit, dr, withdrawal, outflow, out, -, ausgabe,
+     ausgaben, ausgang, soll, belastung, lastschrift, 지출, 출금, af`,
+  ],
+  [
+    'income',
+    `income, inc, credit, cr, deposit, inflow, in, +, einnahme, einnahmen,
+     eingang, haben, gutschrift, 수입, 입금, bij`,
+  ],
+  [
+    'transfer',
+    `transfer, transfer in, transfer out, incoming transfer, outgoing transfer,
+     umbuchung, 이체, 이체입금, 이체출금`,
+  ],
+];
+
+/** Keys are normalized by `normalizeKeyword`. */
+export const ROW_TYPES_BY_WORD = new Map(
+  TYPE_WORDS.flatMap(([type, words]) =>
+    parseKeywords(words).map(word => [word, type] as const),
+  ),
+);
+
+/** A spreadsheet translates "true" and "false" when it saves a file. */
+export const FLAGS_BY_WORD = new Map([
+  ['true', true],
+  ['yes', true],
+  ['wahr', true],
+  ['false', false],
+  ['no', false],
+  ['falsch', false],
+]);
