@@ -1,0 +1,9 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- Android 9 to 11: the same rules as data_extraction_rules.xml. -->
+<full-backup-content>
+    <include domain="file" path="hashpenny.sqlite" requireFlags="clientSideEncryption" />
+    <include domain="file" path="hashpenny.sqlite-wal" requireFlags="clientSideEncryption" />
+    <include domain="file" path="hashpenny.sqlite" requireFlags="deviceToDeviceTransfer" />
+    <include domain="file" path="hashpenny.sqlite-wal" requireFlags="deviceToDeviceTransfer" />
+    <include domain="file" path="automatic-backups" requireFlags="deviceToDeviceTransfer" />
+</full-backup-content>
