@@ -3,13 +3,11 @@ export const widget = {
   income: 'Einnahmen',
   expense: 'Ausgaben',
   amountsHidden: 'Beträge verborgen',
-  preview: 'Vorschau',
   smallPreview: 'Kleines Widget',
   mediumPreview: 'Mittleres Widget',
   addTitle: 'Widget hinzufügen',
   addHint:
     'Halte den Homescreen gedrückt, öffne die Widget-Liste und wähle Hashpenny.',
-  book: 'Buch im Widget',
   currentBook: 'Aktuelles Buch',
   currentBookHint: 'Folgt dem geöffneten Buch',
   privacy: 'Privatsphäre',

@@ -3,13 +3,11 @@ export const widget = {
   income: 'Income',
   expense: 'Expense',
   amountsHidden: 'Amounts hidden',
-  preview: 'Preview',
   smallPreview: 'Small widget',
   mediumPreview: 'Medium widget',
   addTitle: 'Add a widget',
   addHint:
     'Touch and hold your home screen, open the widget list and choose Hashpenny.',
-  book: 'Widget book',
   currentBook: 'Current book',
   currentBookHint: 'Follows the book you have open',
   privacy: 'Privacy',

@@ -3,7 +3,7 @@ import { listBooks } from '../../database/books';
 import { getSettings } from '../../database/settings';
 import { listUpcomingTotals } from '../../database/upcomingTotals';
 import { getMonthKey, shiftMonth, toLocalDate } from '../../domain/dates';
-import type { MonthKey, Totals } from '../../domain/types';
+import type { LocalDate, Totals } from '../../domain/types';
 import type { Formatter } from '../../locales/localization';
 import { splitAmountText } from '../../locales/splitAmountText';
 import type { WidgetAmounts, WidgetSnapshot } from '../../platform/widget';
@@ -92,11 +92,12 @@ export async function buildWidgetSnapshot(
   };
 }
 
-/** Selects what a widget shows during `month`, as the native widgets do. */
+/** Selects what a widget shows on `date`, as the native widgets do. */
 export function getWidgetMonth(
   snapshot: WidgetSnapshot,
-  month: MonthKey,
+  date: LocalDate,
 ): WidgetAmounts & { balanceLabel: string } {
+  const month = getMonthKey(date);
   const monthIndex = Number(month.slice(-2)) - 1;
   return {
     ...(snapshot.months[month] ?? snapshot.defaultAmounts),
