@@ -5,6 +5,7 @@ import { ENTRY_COLUMN_SQL, parseEntryRow, type EntryRow } from './entryRows';
 import {
   buildBookCondition,
   buildEntryCondition,
+  buildMatchCondition,
   type SqlCondition,
 } from './searchConditions';
 import { TOTALS_COLUMNS_SQL } from './totals';
@@ -46,8 +47,7 @@ export function getSearchTotals(
   reader: SqlReader,
   criteria: SearchCriteria,
 ): Promise<CurrencyTotals[]> {
-  const books = buildBookCondition(criteria);
-  const entries = buildEntryCondition(criteria);
+  const { sql, parameters } = buildMatchCondition(criteria);
   // Grouping by book first avoids sorting every match by currency.
   return reader.selectRows<CurrencyTotals>(
     `SELECT currency, count(*) AS bookCount, sum(entryCount) AS entryCount,
@@ -56,11 +56,10 @@ export function getSearchTotals(
      FROM (
        SELECT currency, sort_order, count(*) AS entryCount,
          ${TOTALS_COLUMNS_SQL}
-       FROM book CROSS JOIN entry WHERE ${books.sql} AND ${entries.sql}
-       GROUP BY book.id
+       FROM book CROSS JOIN entry WHERE ${sql} GROUP BY book.id
      )
      GROUP BY currency ORDER BY min(sort_order), currency`,
-    [...books.parameters, ...entries.parameters],
+    parameters,
   );
 }
 

@@ -17,6 +17,14 @@ const UNTAGGED_CONDITION: SqlCondition = {
   parameters: [],
 };
 
+/** Selects the matching rows of `book CROSS JOIN entry`. */
+export function buildMatchCondition(criteria: SearchCriteria): SqlCondition {
+  return joinConditions([
+    buildBookCondition(criteria),
+    buildEntryCondition(criteria),
+  ]);
+}
+
 /** Selects the searched rows of `book`. */
 export function buildBookCondition({ bookId }: SearchCriteria): SqlCondition {
   return bookId === null
@@ -27,7 +35,7 @@ export function buildBookCondition({ bookId }: SearchCriteria): SqlCondition {
 /** Selects the matching rows of `entry` for the current row of `book`. */
 export function buildEntryCondition(criteria: SearchCriteria): SqlCondition {
   const { range, type, tagNames, isUntagged } = criteria;
-  const conditions = [
+  return joinConditions([
     {
       sql: 'entry.book_id = book.id AND entry.date BETWEEN ? AND ?',
       parameters: [range.startDate, range.endDate],
@@ -37,7 +45,13 @@ export function buildEntryCondition(criteria: SearchCriteria): SqlCondition {
     isUntagged ? UNTAGGED_CONDITION : null,
     ...criteria.excludedTagNames.map(buildExclusionCondition),
     ...criteria.words.map(buildWordCondition),
-  ].filter(condition => condition !== null);
+  ]);
+}
+
+function joinConditions(
+  optionalConditions: (SqlCondition | null)[],
+): SqlCondition {
+  const conditions = optionalConditions.filter(condition => condition !== null);
   return {
     sql: conditions.map(condition => condition.sql).join(' AND '),
     parameters: conditions.flatMap(condition => condition.parameters),

@@ -30,3 +30,7 @@ export interface CurrencyTotals extends Totals {
   entryCount: number;
   bookCount: number;
 }
+
+export function hasBothTypes(totals: Omit<Totals, 'balanceMinor'>): boolean {
+  return totals.incomeMinor > 0 && totals.expenseMinor > 0;
+}
