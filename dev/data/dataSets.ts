@@ -2,15 +2,23 @@ import type { Database } from '../../src/database/database';
 import type { LocalDate } from '../../src/domain/types';
 import { generateLedger, insertLedger } from './generatedLedger';
 import { buildLongestLedger } from './longestLedger';
+import { buildLongestPlan, buildSamplePlan, insertPlan } from './plans';
 import { buildSampleLedger } from './sampleLedger';
 
 type InsertDataSet = (database: Database, today: LocalDate) => Promise<void>;
 
 /** `/preview?<name>` opens the preview with that data set. */
 export const DATA_SETS = {
-  sample: (database, today) => insertLedger(database, buildSampleLedger(today)),
-  longest: (database, today) =>
-    insertLedger(database, buildLongestLedger(today)),
+  sample: async (database, today) => {
+    const ledger = buildSampleLedger(today);
+    await insertLedger(database, ledger);
+    await insertPlan(database, buildSamplePlan(ledger, today));
+  },
+  longest: async (database, today) => {
+    const ledger = buildLongestLedger(today);
+    await insertLedger(database, ledger);
+    await insertPlan(database, buildLongestPlan(ledger, today));
+  },
   large: (database, today) =>
     insertLedger(database, generateLedger(100_000, today)),
 } satisfies Record<string, InsertDataSet>;

@@ -54,12 +54,13 @@ function findOccurrenceIndex(recurrence: Recurrence, date: LocalDate): number {
   return getOccurrence(recurrence, index) < date ? index + 1 : index;
 }
 
-/** Returns a schedule whose next occurrence is `anchorDate`. */
-export function createSchedule(
+/** Returns a schedule whose occurrence on `anchorDate` is already posted. */
+export function createScheduleAfter(
   frequency: Frequency,
   anchorDate: LocalDate,
 ): Schedule {
-  return { frequency, anchorDate, nextDate: anchorDate };
+  const recurrence = { frequency, anchorDate };
+  return { ...recurrence, nextDate: getOccurrence(recurrence, 1) };
 }
 
 /** Moves `nextDate` past `endDate`. It never moves backward. */
@@ -122,19 +123,19 @@ export function applyScheduleEdit(
   initialFields: ScheduleFields,
   editedFields: ScheduleFields,
 ): Schedule {
+  const { frequency, nextDate } = editedFields;
   if (
-    editedFields.frequency === initialFields.frequency &&
-    editedFields.nextDate === initialFields.nextDate
+    frequency === initialFields.frequency &&
+    nextDate === initialFields.nextDate
   ) {
     return storedSchedule;
   }
-  let schedule = createSchedule(editedFields.frequency, editedFields.nextDate);
   const isEditedOccurrencePosted =
     initialFields.nextDate < storedSchedule.nextDate &&
-    editedFields.nextDate < storedSchedule.nextDate;
-  if (isEditedOccurrencePosted) {
-    schedule = advanceSchedule(schedule, editedFields.nextDate);
-  }
+    nextDate < storedSchedule.nextDate;
+  const schedule = isEditedOccurrencePosted
+    ? createScheduleAfter(frequency, nextDate)
+    : { frequency, anchorDate: nextDate, nextDate };
   const nextIndex = findOccurrenceIndex(
     storedSchedule,
     storedSchedule.nextDate,

@@ -9,7 +9,7 @@ import { toLocalDate } from '../../domain/dates';
 import {
   advanceSchedule,
   applyScheduleEdit,
-  createSchedule,
+  createScheduleAfter,
   skipPastOccurrences,
   type Schedule,
 } from '../../domain/recurrence';
@@ -94,10 +94,7 @@ async function getEntrySchedule(
   { entry, frequency }: RepeatingEntry,
   today: LocalDate,
 ): Promise<Schedule> {
-  const schedule = advanceSchedule(
-    createSchedule(frequency, entry.date),
-    entry.date,
-  );
+  const schedule = createScheduleAfter(frequency, entry.date);
   const storedRule = await findRecurringRule(reader, entry.id);
   if (storedRule) {
     const isRepeatedSave =
