@@ -1,0 +1,51 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+import type { ProgressListener } from '../domain/types';
+import { useFormatter } from './useFormatter';
+
+export interface ProgressMutation<Result, Input> {
+  /** Ignored while pending. `onSuccess` runs only if still mounted. */
+  mutate(input: Input, onSuccess?: (result: Result) => void): void;
+  reset(): void;
+  isPending: boolean;
+  /** Such as "42%". Undefined unless the operation is partly done. */
+  progressLabel: string | undefined;
+  input: Input | undefined;
+  result: Result | undefined;
+  error: Error | null;
+}
+
+/** A mutation for a long `operation` that reports its progress. */
+export function useProgressMutation<Result, Input = void>(
+  operation: (onProgress: ProgressListener, input: Input) => Promise<Result>,
+): ProgressMutation<Result, Input> {
+  const { formatPercent } = useFormatter();
+  const [percentage, setPercentage] = useState(0);
+  // `isPending` changes a render later, too late to stop a double tap.
+  const isRunning = useRef(false);
+  const mutation = useMutation({
+    mutationFn: (input: Input) =>
+      operation(fraction => setPercentage(Math.round(fraction * 100)), input),
+    onSettled() {
+      isRunning.current = false;
+    },
+    // The result can hold a whole ledger.
+    gcTime: 0,
+  });
+  const isPartlyDone = mutation.isPending && percentage > 0 && percentage < 100;
+  return {
+    mutate(input, onSuccess) {
+      if (!isRunning.current) {
+        isRunning.current = true;
+        setPercentage(0);
+        mutation.mutate(input, { onSuccess });
+      }
+    },
+    reset: mutation.reset,
+    isPending: mutation.isPending,
+    progressLabel: isPartlyDone ? formatPercent(percentage / 100) : undefined,
+    input: mutation.variables,
+    result: mutation.data,
+    error: mutation.error,
+  };
+}
