@@ -1,11 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useAppDispatch } from '../../store/hooks';
 import { openEntryEditor } from '../../store/slices/entryEditorSlice';
 import { Divider } from '../Card/Card';
+import { CardSlice } from '../CardSlice/CardSlice';
 import {
   ENTRY_ROW_INSET,
   EntryRow,
@@ -70,45 +71,38 @@ export const EntryCell = memo(function SwipeableEntryCell({
   }
 
   return (
-    <View style={[styles.cell, isLast && styles.lastCell]}>
-      <View
-        style={[
-          styles.cardSlice,
-          isFirst && styles.firstSlice,
-          isLast && styles.lastSlice,
-        ]}>
-        {isHighlighted && <SavedHighlight />}
-        {isSwiped && <DeleteAction onPress={deleteRow} />}
-        <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-          <Animated.View
-            onLayout={measureRow}
-            style={[isSwiped && styles.swipedRow, swipeStyle, collapseStyle]}>
-            <EntryRow
-              {...rowProps}
-              entry={entry}
-              currency={book.currency}
-              onPress={openEntry}
-              accessibilityActions={[
-                { name: 'delete', label: t('common.delete') },
-              ]}
-              onAccessibilityAction={event => {
-                if (event.nativeEvent.actionName === 'delete') {
-                  deleteRow();
-                }
-              }}
+    <CardSlice isFirst={isFirst} isLast={isLast}>
+      {isHighlighted && <SavedHighlight />}
+      {isSwiped && <DeleteAction onPress={deleteRow} />}
+      <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+        <Animated.View
+          onLayout={measureRow}
+          style={[isSwiped && styles.swipedRow, swipeStyle, collapseStyle]}>
+          <EntryRow
+            {...rowProps}
+            entry={entry}
+            currency={book.currency}
+            onPress={openEntry}
+            accessibilityActions={[
+              { name: 'delete', label: t('common.delete') },
+            ]}
+            onAccessibilityAction={event => {
+              if (event.nativeEvent.actionName === 'delete') {
+                deleteRow();
+              }
+            }}
+          />
+          {isSwiped && (
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={() => onChangeSwipedEntry(null)}
+              style={styles.overlay}
             />
-            {isSwiped && (
-              <Pressable
-                aria-hidden
-                tabIndex={-1}
-                onPress={() => onChangeSwipedEntry(null)}
-                style={styles.overlay}
-              />
-            )}
-            {!isLast && <Divider inset={ENTRY_ROW_INSET} />}
-          </Animated.View>
-        </GestureDetector>
-      </View>
-    </View>
+          )}
+          {!isLast && <Divider inset={ENTRY_ROW_INSET} />}
+        </Animated.View>
+      </GestureDetector>
+    </CardSlice>
   );
 });

@@ -19,6 +19,7 @@ import { HeadingCell } from './HeadingCell';
 import { flattenSections, type EntrySection, type ListItem } from './listItems';
 import { useStyles } from './styles';
 import { useDeleteWithUndo } from './useDeleteWithUndo';
+import { useSavedEntryReveal } from './useSavedEntryReveal';
 
 interface EntryListProps {
   sections: EntrySection[];
@@ -33,6 +34,8 @@ interface EntryListProps {
   searchText?: string;
   /** A change of this value scrolls to the top. */
   scrollResetKey?: string;
+  /** The height that a fixed header covers at the top of the list. */
+  topInset?: number;
   onEndReached?: () => void;
   onScroll?: ScrollHandlerProcessed;
 }
@@ -60,6 +63,7 @@ export function EntryList({
   hasBookDots,
   searchText,
   scrollResetKey,
+  topInset = 0,
   onEndReached,
   onScroll,
 }: EntryListProps): ReactElement {
@@ -73,6 +77,7 @@ export function EntryList({
     () => flattenSections(sections, books),
     [books, sections],
   );
+  const savedEntryId = useSavedEntryReveal(listRef, items, topInset);
 
   useLayoutEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
@@ -90,7 +95,7 @@ export function EntryList({
         caption={getCaption?.(entry, book)}
         bookColor={hasBookDots ? book.color : undefined}
         searchText={searchText}
-        isHighlighted={false}
+        isHighlighted={entry.id === savedEntryId}
         isSwiped={entry.id === swipedEntryId}
         onChangeSwipedEntry={setSwipedEntryId}
         onDelete={deleteWithUndo}

@@ -1,28 +1,9 @@
 import { createThemedStyles } from '../../styles/theme';
-import { radius, size, spacing } from '../../styles/tokens';
+import { size, spacing } from '../../styles/tokens';
 
-const SHADOW_EXTENT = 10;
-
-export const useStyles = createThemedStyles(({ colors, cardShadow }) => ({
+export const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexGrow: 1 },
   heading: { paddingHorizontal: size.screenMargin },
-  // Each row draws a slice of its section's card, and clips the slice's shadow
-  // where it would fall on an adjacent row.
-  cell: { overflow: 'hidden', paddingHorizontal: size.screenMargin },
-  lastCell: { paddingBottom: SHADOW_EXTENT, marginBottom: -SHADOW_EXTENT },
-  cardSlice: {
-    overflow: 'hidden',
-    backgroundColor: colors.surface,
-    ...cardShadow,
-  },
-  firstSlice: {
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-  },
-  lastSlice: {
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-  },
   overlay: { position: 'absolute', inset: 0 },
   highlight: { backgroundColor: colors.accentBackground },
   swipedRow: { backgroundColor: colors.surfaceMuted },
