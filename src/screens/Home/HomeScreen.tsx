@@ -1,13 +1,37 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { GradientHeader } from '../../components/GradientHeader/GradientHeader';
-import { HeaderTitleRow } from '../../components/GradientHeader/HeaderTitleRow';
+import { View } from 'react-native';
+import { CollapsingHeader } from '../../components/CollapsingHeader/CollapsingHeader';
+import { MonthSwitcher } from '../../components/MonthSwitcher/MonthSwitcher';
+import { Transition } from '../../components/Transition/Transition';
+import { useCurrentBook } from '../../hooks/useBooks';
+import { useSelectedMonth } from '../../hooks/useSelectedMonth';
+import { BookButton } from './BookButton';
+import { MonthEntryList } from './MonthEntryList';
+import { MonthSummary } from './MonthSummary';
+import { useStyles } from './styles';
+
+const SUMMARY_HEIGHT = 174;
 
 export function HomeScreen(): ReactElement {
-  const { t } = useTranslation();
+  const styles = useStyles();
+  const book = useCurrentBook();
+  const [month, selectMonth] = useSelectedMonth();
   return (
-    <GradientHeader>
-      <HeaderTitleRow title={t('common.tabs.Home')} />
-    </GradientHeader>
+    <CollapsingHeader
+      hasWatermark
+      titleRow={
+        <View style={styles.titleRow}>
+          <BookButton bookName={book.name} />
+          <MonthSwitcher month={month} onChangeMonth={selectMonth} />
+        </View>
+      }
+      content={<MonthSummary book={book} month={month} />}
+      estimatedContentHeight={SUMMARY_HEIGHT}>
+      {scrollProps => (
+        <Transition kind="monthTransition" value={month} style={styles.fill}>
+          <MonthEntryList book={book} month={month} {...scrollProps} />
+        </Transition>
+      )}
+    </CollapsingHeader>
   );
 }

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AmountText } from '../../../components/AmountText/AmountText';
+import { AppText } from '../../../components/AppText/AppText';
+import { CoinWatermark } from '../../../components/Coin/Coin';
+import { BookGradient } from '../../../components/Gradient/BookGradient';
+import { Skeleton } from '../../../components/Skeleton/Skeleton';
+import { normalizeBookName } from '../../../domain/books';
+import { getMonthKey } from '../../../domain/dates';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useMonthTotals } from '../../../hooks/useMonthTotals';
+import { useToday } from '../../../hooks/useToday';
+import { useStyles } from './styles';
+import type { BookFieldProps } from './useBookForm';
+
+export function BookPreview({ control }: BookFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatMonth } = useFormatter();
+  const [id, name, color, currency] = useWatch({
+    control,
+    name: ['id', 'name', 'color', 'currency'],
+  });
+  const month = getMonthKey(useToday());
+  const totals = useMonthTotals(id, month).data;
+  return (
+    <View accessible style={styles.preview}>
+      <BookGradient color={color} />
+      <View style={styles.watermark}>
+        <CoinWatermark diameter={164} />
+      </View>
+      <AppText variant="title" color="textOnHeader" numberOfLines={2}>
+        {normalizeBookName(name) || t('books.newBook')}
+      </AppText>
+      <View>
+        <AppText variant="label" color="textOnHeaderSecondary">
+          {t('common.monthBalance', { month: formatMonth(month, 'month') })}
+        </AppText>
+        {totals ? (
+          <AmountText
+            amountMinor={totals.balanceMinor}
+            currency={currency}
+            variant="titleLarge"
+            color="textOnHeader"
+            maxWidth="fill"
+          />
+        ) : (
+          <Skeleton width={120} height={34} color="headerControl" />
+        )}
+      </View>
+    </View>
+  );
+}
