@@ -1,8 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useContext, useEffect, useRef, useState, type RefObject } from 'react';
+import { useContext, useEffect, type RefObject } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ScreenFocusContext } from '../../hooks/useDatabaseQuery';
-import { useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { clearSavedEntryId } from '../../store/slices/entryEditorSlice';
 import { useTabBarLayout } from '../../styles/layout';
 import type { ListItem } from './listItems';
 
@@ -12,22 +13,18 @@ const REVEAL_DURATION_MS = 2500;
 /** Returns an entry's id for a short time after the editor has saved it. */
 function useRecentlySavedId(): string | null {
   const savedEntryId = useAppSelector(state => state.entryEditor.savedEntryId);
-  const previousId = useRef(savedEntryId);
-  const [recentId, setRecentId] = useState<string | null>(null);
+  const dispatch = useAppDispatch();
   useEffect(() => {
-    if (savedEntryId !== previousId.current) {
-      previousId.current = savedEntryId;
-      setRecentId(savedEntryId);
-    }
-  }, [savedEntryId]);
-  useEffect(() => {
-    if (recentId === null) {
+    if (savedEntryId === null) {
       return undefined;
     }
-    const timeout = setTimeout(() => setRecentId(null), REVEAL_DURATION_MS);
+    const timeout = setTimeout(
+      () => dispatch(clearSavedEntryId()),
+      REVEAL_DURATION_MS,
+    );
     return () => clearTimeout(timeout);
-  }, [recentId]);
-  return recentId;
+  }, [dispatch, savedEntryId]);
+  return savedEntryId;
 }
 
 function isItemVisible(
