@@ -12,6 +12,7 @@ import { createEmitter } from './emitter';
 
 export interface FakeDevice extends Device {
   hapticCount: number;
+  hasExited: boolean;
   isSplashScreenVisible: boolean;
   /** Returns true when a listener handled the press. */
   pressBack(): boolean;
@@ -22,6 +23,7 @@ export function createFakeDevice(locale: DeviceLocale): FakeDevice {
   const device: FakeDevice = {
     appVersion: version,
     hapticCount: 0,
+    hasExited: false,
     isSplashScreenVisible: true,
     getLocale: () => locale,
     triggerHaptic() {
@@ -29,6 +31,9 @@ export function createFakeDevice(locale: DeviceLocale): FakeDevice {
     },
     hideSplashScreen() {
       device.isSplashScreenVisible = false;
+    },
+    exitApp() {
+      device.hasExited = true;
     },
     addBackListener(listener) {
       backListeners.add(listener);

@@ -24,6 +24,7 @@ export const device: Device = {
   }),
   triggerHaptic: () => HapticFeedback.trigger('impactLight'),
   hideSplashScreen: () => BootSplash.hide({ fade: true }),
+  exitApp: () => BackHandler.exitApp(),
   addBackListener(listener) {
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',

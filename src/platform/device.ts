@@ -14,6 +14,8 @@ export interface Device {
   getLocale(): DeviceLocale;
   triggerHaptic(): void;
   hideSplashScreen(): void;
+  /** Leaves the app, as Android Back does on the first screen. */
+  exitApp(): void;
   /**
    * Subscribes to Android Back. Listeners run newest first, until one returns
    * true.
