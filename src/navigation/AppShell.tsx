@@ -4,6 +4,7 @@ import { OverlayHost } from '../components/Overlay/OverlayHost';
 import { ThemeProvider } from '../components/ThemeProvider/ThemeProvider';
 import { useBackupMaintenance } from '../hooks/useBackupMaintenance';
 import { useCurrentBook, useCurrentBookSync } from '../hooks/useBooks';
+import { useRecentSearchSync } from '../hooks/useRecentSearchSync';
 import { useRecurringPosting } from '../hooks/useRecurringPosting';
 import { useTodaySync } from '../hooks/useToday';
 import { useWidgetSync } from '../hooks/useWidgetSync';
@@ -19,6 +20,7 @@ function BackgroundTasks(): null {
   useTodaySync();
   useCurrentBookSync();
   useRecurringPosting();
+  useRecentSearchSync();
   useWidgetSync();
   useBackupMaintenance();
   useDeepLinks();

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFormatter } from '../../hooks/useFormatter';
+import { splitAmountText } from '../../locales/splitAmountText';
 import { FittedText, type FittedTextProps } from '../FittedText/FittedText';
 
 interface AmountTextProps extends Omit<FittedTextProps, 'text' | 'smallText'> {
@@ -23,17 +24,8 @@ export function AmountText({
     : formatAmount(amountMinor, currency);
   const isHeaderFigure =
     textProps.variant === 'display' || textProps.variant === 'titleLarge';
-  const fractionIndex = isHeaderFigure
-    ? text.search(new RegExp(`\\d[${decimalSeparator}]\\d`)) + 1
-    : 0;
-  if (fractionIndex === 0) {
-    return <FittedText {...textProps} text={text} />;
-  }
-  return (
-    <FittedText
-      {...textProps}
-      text={text.slice(0, fractionIndex)}
-      smallText={text.slice(fractionIndex)}
-    />
-  );
+  const [largeText, smallText] = isHeaderFigure
+    ? splitAmountText(text, decimalSeparator)
+    : [text];
+  return <FittedText {...textProps} text={largeText} smallText={smallText} />;
 }

@@ -37,6 +37,8 @@ export interface BannerProps {
   tone: keyof typeof TONES;
   title: string;
   message?: string;
+  /** Replaces the icon of `tone`. */
+  icon?: IconName;
   /** Makes the banner a button with a chevron. */
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
@@ -46,12 +48,13 @@ export function Banner({
   tone,
   title,
   message,
+  icon = TONES[tone].icon,
   onPress,
   style,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   useAnnouncement(title);
-  const { icon, color, background } = TONES[tone];
+  const { color, background } = TONES[tone];
   const bannerStyle = [
     styles.banner,
     { backgroundColor: colors[background] },

@@ -13,6 +13,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import { usePlatform } from '../../hooks/useServiceContext';
+import { useAppSelector } from '../../store/hooks';
 import { OverlayLayer } from './OverlayLayer';
 import { styles } from './styles';
 
@@ -86,10 +87,11 @@ export function OverlayHost({ children, ref }: OverlayHostProps): ReactElement {
 
   // Subscribing on open puts this listener ahead of the navigator's.
   const hasOpenOverlay = topOverlay !== undefined;
+  const isLocked = useAppSelector(state => state.lock.isLocked);
+  const handlesBack = hasOpenOverlay && !isLocked;
   useEffect(
-    () =>
-      hasOpenOverlay ? device.addBackListener(closeTopOverlay) : undefined,
-    [closeTopOverlay, device, hasOpenOverlay],
+    () => (handlesBack ? device.addBackListener(closeTopOverlay) : undefined),
+    [closeTopOverlay, device, handlesBack],
   );
 
   return (
