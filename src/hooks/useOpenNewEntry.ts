@@ -3,6 +3,7 @@ import type { Frequency, LocalDate } from '../domain/types';
 import { useAppDispatch } from '../store/hooks';
 import { openEntryEditor } from '../store/slices/entryEditorSlice';
 import { useCurrentBook } from './useBooks';
+import { useToday } from './useToday';
 
 type OpenNewEntry = (defaults?: {
   date?: LocalDate;
@@ -13,9 +14,18 @@ type OpenNewEntry = (defaults?: {
 export function useOpenNewEntry(): OpenNewEntry {
   const dispatch = useAppDispatch();
   const bookId = useCurrentBook().id;
+  const today = useToday();
   return useCallback(
-    defaults =>
-      dispatch(openEntryEditor({ kind: 'newEntry', bookId, ...defaults })),
-    [bookId, dispatch],
+    ({ date, frequency } = {}) =>
+      dispatch(
+        openEntryEditor({
+          kind: 'newEntry',
+          bookId,
+          // Without a date, the editor follows today past midnight.
+          date: date === today ? undefined : date,
+          frequency,
+        }),
+      ),
+    [bookId, dispatch, today],
   );
 }

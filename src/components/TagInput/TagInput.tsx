@@ -34,7 +34,8 @@ interface TagInputProps {
   existingTags: Tag[];
   /** Shows the focus border and the suggestions. See `useActiveField`. */
   isActive: boolean;
-  onFocus: () => void;
+  autoFocus?: boolean;
+  onFocus?: () => void;
   /** Called when the return key has committed the text. */
   onSubmit: () => void;
   placeholder?: string;
@@ -51,6 +52,7 @@ export function TagInput({
   onChangeText,
   existingTags,
   isActive,
+  autoFocus,
   onFocus,
   onSubmit,
   placeholder,
@@ -119,7 +121,8 @@ export function TagInput({
         trailing={trailing}
         defaultValue={text}
         onChangeText={changeText}
-        onFocus={() => onFocus()}
+        autoFocus={autoFocus}
+        onFocus={() => onFocus?.()}
         onSubmitEditing={submitText}
         enterKeyHint="done"
         submitBehavior="submit"

@@ -4,6 +4,38 @@ export const editor = {
   createTag: '{{tag}} erstellen',
   removeTag: '{{tag}} entfernen',
   tooManyTags: 'Höchstens {{maxCount}} Hashtags pro Eintrag',
+  titles: {
+    newEntry: 'Neuer Eintrag',
+    entry: 'Eintrag bearbeiten',
+    recurringRule: 'Serie bearbeiten',
+  },
+  editAmount: 'Betrag bearbeiten, {{amount}}',
+  note: 'Notiz',
+  notePlaceholder: 'Notiz hinzufügen',
+  noteTooLong: 'Höchstens {{maxLength}} Zeichen pro Notiz',
+  tagPlaceholder: 'Hashtag tippen oder wählen',
+  addNamedTag: '{{tag}} hinzufügen',
+  nextDate: 'Nächster Termin',
+  nextOn: 'Fällig: {{date}}',
+  draftRestored: 'Dein Entwurf',
+  discard: 'Verwerfen',
+  saved: 'In {{book}} für den {{date}} gespeichert',
+  overBudget: '{{name}} liegt jetzt {{amount}} über dem Budget',
+  repeat: {
+    title: 'Wiederholen',
+    none: 'Einmalig',
+    onDay: 'am {{day}}',
+    onDayOfMonth: 'am {{day}}.',
+  },
+  deleteEntry: {
+    title: 'Diesen Eintrag löschen?',
+    message: '„{{title}}“, {{amount}} am {{date}}, wird aus {{book}} entfernt.',
+  },
+  deleteRule: {
+    title: 'Diese Serie löschen?',
+    message:
+      '„{{title}}“ wird nicht mehr in {{book}} eingetragen. Bisherige Einträge bleiben erhalten.',
+  },
   amountErrors: {
     notPositive: 'Gib einen Betrag über null ein',
     tooLarge: 'Höchstens {{maxAmount}}',

@@ -4,6 +4,38 @@ export const editor = {
   createTag: '{{tag}} 만들기',
   removeTag: '{{tag}} 빼기',
   tooManyTags: '태그는 내역당 {{maxCount}}개까지 붙일 수 있어요',
+  titles: {
+    newEntry: '새 내역',
+    entry: '내역 수정',
+    recurringRule: '반복 내역 수정',
+  },
+  editAmount: '금액 수정, {{amount}}',
+  note: '메모',
+  notePlaceholder: '메모 추가',
+  noteTooLong: '메모는 {{maxLength}}자까지 쓸 수 있어요',
+  tagPlaceholder: '태그를 입력하거나 골라 주세요',
+  addNamedTag: '{{tag}} 추가',
+  nextDate: '다음 날짜',
+  nextOn: '다음: {{date}}',
+  draftRestored: '작성 중이던 내용이에요',
+  discard: '버리기',
+  saved: '{{book}}의 {{date}} 내역으로 저장했어요',
+  overBudget: '{{name}} 예산을 {{amount}} 초과했어요',
+  repeat: {
+    title: '반복',
+    none: '반복 안 함',
+    onDay: '{{day}}',
+    onDayOfMonth: '{{day}}일',
+  },
+  deleteEntry: {
+    title: '이 내역을 삭제할까요?',
+    message: '{{date}} “{{title}}” {{amount}} 내역이 {{book}}에서 삭제돼요.',
+  },
+  deleteRule: {
+    title: '이 반복 내역을 삭제할까요?',
+    message:
+      '“{{title}}” 내역이 더 이상 {{book}}에 추가되지 않아요. 지난 내역은 그대로 남아요.',
+  },
   amountErrors: {
     notPositive: '0보다 큰 금액을 입력해 주세요',
     tooLarge: '{{maxAmount}}까지 입력할 수 있어요',

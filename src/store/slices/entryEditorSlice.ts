@@ -1,41 +1,111 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type {
-  Entry,
-  Frequency,
-  LocalDate,
-  RecurringRule,
-} from '../../domain/types';
+import {
+  getDraftKey,
+  getDraftTagNames,
+  isBlankDraft,
+  type EditorTarget,
+  type EntryDraft,
+} from '../../domain/entryDraft';
+import { extractNoteTags } from '../../domain/tagText';
+import { applyTagChange, replaceTagName, resetLedgerState } from '../events';
 
-export type EditorTarget =
-  | {
-      kind: 'newEntry';
-      bookId: string;
-      date?: LocalDate;
-      frequency?: Frequency;
-    }
-  | { kind: 'entry'; entry: Entry }
-  | { kind: 'recurringRule'; rule: RecurringRule };
+export interface KeptDraft {
+  draft: EntryDraft;
+  /** The book's currency when the amount was typed. */
+  currency: string;
+}
 
 export interface EntryEditorState {
   /** Null while the editor is closed. */
   target: EditorTarget | null;
-  /** The entry saved last, until a list has highlighted its row. */
+  /** Increases on every open, which gives each one its own form state. */
+  openCount: number;
+  /** Unsaved drafts by `getDraftKey`. */
+  keptDrafts: Partial<Record<string, KeptDraft>>;
+  /** The entry saved last, whose row the lists highlight. */
   savedEntryId: string | null;
 }
 
-const initialState: EntryEditorState = { target: null, savedEntryId: null };
+const initialState: EntryEditorState = {
+  target: null,
+  openCount: 0,
+  keptDrafts: {},
+  savedEntryId: null,
+};
+
+function isOpenOn(state: EntryEditorState, draftKey: string): boolean {
+  return state.target !== null && getDraftKey(state.target) === draftKey;
+}
 
 export const entryEditorSlice = createSlice({
   name: 'entryEditor',
   initialState,
   reducers: {
-    openEntryEditor(state, action: PayloadAction<EditorTarget>) {
-      state.target = action.payload;
+    openEntryEditor(state, { payload: target }: PayloadAction<EditorTarget>) {
+      const draftKey = getDraftKey(target);
+      if (isOpenOn(state, draftKey)) {
+        return;
+      }
+      state.target = target;
+      state.openCount += 1;
+      state.savedEntryId = null;
+      const keptDraft = state.keptDrafts[draftKey];
+      if (keptDraft && target.kind === 'newEntry' && target.frequency) {
+        keptDraft.draft.frequency ??= target.frequency;
+      }
+    },
+    closeEntryEditor(state) {
+      state.target = null;
+    },
+    /** A blank draft is kept through a lock, but not after a close. */
+    keepDraft(state, action: PayloadAction<KeptDraft & { draftKey: string }>) {
+      const { draftKey, ...keptDraft } = action.payload;
+      if (isOpenOn(state, draftKey) || !isBlankDraft(keptDraft.draft)) {
+        state.keptDrafts[draftKey] = keptDraft;
+      } else {
+        delete state.keptDrafts[draftKey];
+      }
+    },
+    discardDraft(state, { payload: draftKey }: PayloadAction<string>) {
+      delete state.keptDrafts[draftKey];
+    },
+    /** Dispatched after the draft's entry or rule was saved or deleted. */
+    finishDraft(state, { payload: draftKey }: PayloadAction<string>) {
+      delete state.keptDrafts[draftKey];
+      if (isOpenOn(state, draftKey)) {
+        state.target = null;
+      }
+    },
+    setSavedEntryId(state, action: PayloadAction<string>) {
+      state.savedEntryId = action.payload;
     },
     clearSavedEntryId(state) {
       state.savedEntryId = null;
     },
   },
+  extraReducers: builder =>
+    builder
+      .addCase(applyTagChange, (state, { payload: change }) => {
+        for (const keptDraft of Object.values(state.keptDrafts)) {
+          if (keptDraft) {
+            const { draft } = keptDraft;
+            draft.tagNames = replaceTagName(getDraftTagNames(draft), change);
+            draft.consumedNoteTags = extractNoteTags(draft.note);
+          }
+        }
+      })
+      .addCase(resetLedgerState, ({ openCount }) => ({
+        ...initialState,
+        openCount,
+      })),
 });
 
-export const { openEntryEditor, clearSavedEntryId } = entryEditorSlice.actions;
+export const {
+  openEntryEditor,
+  closeEntryEditor,
+  keepDraft,
+  discardDraft,
+  finishDraft,
+  setSavedEntryId,
+  clearSavedEntryId,
+} = entryEditorSlice.actions;

@@ -1,0 +1,80 @@
+import {
+  useIsMutating,
+  useMutation,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+import { findExceededBudgets } from '../../database/budgets';
+import { toLocalDate } from '../../domain/dates';
+import { getDefaultDate, type EditorTarget } from '../../domain/entryDraft';
+import type { Book } from '../../domain/types';
+import { useSaveEntry } from '../../hooks/useSaveEntry';
+import { useSaveRecurringRule } from '../../hooks/useSaveRecurringRule';
+import { useSaveRepeatingEntry } from '../../hooks/useSaveRepeatingEntry';
+import { useServiceContext } from '../../hooks/useServiceContext';
+import type { ValidDraft } from './draftResolver';
+import { useRevealSavedEntry } from './useRevealSavedEntry';
+
+interface SaveDraftOptions {
+  target: EditorTarget;
+  book: Book;
+  isDayListFocused: () => boolean;
+  /** Also called when a lock has unmounted the form during the write. */
+  onSuccess: () => void;
+  onError: () => void;
+}
+
+const MUTATION_KEY = ['saveDraft'];
+
+/** Unlike the mutation's own state, this survives a remount of the form. */
+export function useIsSavingDraft(): boolean {
+  return useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
+}
+
+/** Writes a draft as an entry, a repeating entry or a change to a rule. */
+export function useSaveDraft({
+  target,
+  book,
+  isDayListFocused,
+  onSuccess,
+  onError,
+}: SaveDraftOptions): UseMutationResult<void, Error, ValidDraft> {
+  const { database, platform } = useServiceContext();
+  const { mutateAsync: saveEntry } = useSaveEntry();
+  const { mutateAsync: saveRepeatingEntry } = useSaveRepeatingEntry();
+  const { mutateAsync: saveRecurringRule } = useSaveRecurringRule();
+  const revealSavedEntry = useRevealSavedEntry(target, book, isDayListFocused);
+
+  async function saveDraft({
+    frequency,
+    ...fields
+  }: ValidDraft): Promise<void> {
+    const today = toLocalDate(platform.clock.getNow());
+    const date = fields.date ?? getDefaultDate(target, today);
+    if (target.kind === 'recurringRule') {
+      const { rule } = target;
+      await saveRecurringRule({
+        initialRule: rule,
+        values: {
+          ...fields,
+          frequency: frequency ?? rule.frequency,
+          nextDate: date,
+        },
+      });
+      return;
+    }
+    const isRecurring = target.kind === 'entry' && target.entry.isRecurring;
+    const entry = { ...fields, bookId: book.id, date, isRecurring };
+    const exceededBudgets = await findExceededBudgets(database, entry);
+    await (frequency
+      ? saveRepeatingEntry({ entry, frequency })
+      : saveEntry(entry));
+    revealSavedEntry(entry, exceededBudgets);
+  }
+
+  return useMutation({
+    mutationKey: MUTATION_KEY,
+    mutationFn: saveDraft,
+    onSuccess,
+    onError,
+  });
+}
