@@ -12,6 +12,7 @@ import { EntryEditor } from '../screens/EntryEditor/EntryEditor';
 import { LockGate } from '../screens/Lock/LockGate';
 import { useAppSelector } from '../store/hooks';
 import { BookColorContext } from '../styles/bookColors';
+import { isDayListFocused } from './isDayListFocused';
 import { RootNavigator } from './RootNavigator';
 import { useDeepLinks } from './useDeepLinks';
 
@@ -47,7 +48,7 @@ export function AppShell(): ReactElement {
           <RootNavigator />
           <NoticeHost />
         </OverlayHost>
-        <EntryEditor />
+        <EntryEditor isDayListFocused={isDayListFocused} />
       </LockGate>
     </UserTheme>
   );
