@@ -13,7 +13,7 @@ import { getSettings, writeSettings } from './settings';
 export type BookInput = Pick<Book, 'id' | 'name' | 'color' | 'currency'>;
 
 export class CurrencyLockedError extends Error {
-  constructor(readonly reason: CurrencyLockReason) {
+  constructor(reason: CurrencyLockReason) {
     super(`currency cannot change while the book has ${reason}`);
     this.name = 'CurrencyLockedError';
   }

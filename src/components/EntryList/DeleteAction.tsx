@@ -15,7 +15,7 @@ export function DeleteAction({
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={[styles.overlay, styles.actionLayer]}>
+    <View style={styles.actionLayer}>
       <ScalePressable
         aria-label={t('common.delete')}
         onPress={() => onPress()}

@@ -49,9 +49,8 @@ export const EntryCell = memo(function SwipeableEntryCell({
     isSwiped,
     onChangeSwipedEntry,
   );
-  const { collapseStyle, measureRow, collapseRow, expandRow } = useRowCollapse(
-    entry.id,
-  );
+  const { collapseStyle, measureRow, collapseRow, expandRow } =
+    useRowCollapse(entry);
 
   function openEntry(): void {
     // Releasing a swipe can also complete the press that started it.

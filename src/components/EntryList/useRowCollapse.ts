@@ -5,6 +5,7 @@ import {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import type { Entry } from '../../domain/types';
 import { getMoveTiming, type AnimatedViewStyle } from '../../styles/animation';
 import { motion } from '../../styles/tokens';
 
@@ -18,11 +19,14 @@ interface RowCollapse {
   expandRow: () => void;
 }
 
-/** A change of `entryId` means that the row was recycled, and expands it. */
-export function useRowCollapse(entryId: string): RowCollapse {
+/**
+ * Expands the row when it is recycled for another entry, or when an Undo
+ * rewrites its entry before the list has removed the row.
+ */
+export function useRowCollapse({ id, updatedAt }: Entry): RowCollapse {
   const rowHeight = useRef(0);
   const marginTop = useSharedValue(0);
-  useLayoutEffect(() => () => marginTop.set(0), [entryId, marginTop]);
+  useLayoutEffect(() => () => marginTop.set(0), [id, marginTop, updatedAt]);
   return {
     collapseStyle: useAnimatedStyle<ViewStyle>(() => ({
       marginTop: marginTop.value,

@@ -10,6 +10,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import { getMoveTiming, type AnimatedViewStyle } from '../../styles/animation';
 import { size } from '../../styles/tokens';
+import { MAX_SWIPE_DISTANCE } from './styles';
 
 const ACTIVATION_DISTANCE = 12;
 const OPEN_OFFSET = -size.swipeActionWidth;
@@ -50,7 +51,7 @@ export function useSwipeGesture(
     onUpdate: event => {
       offset.value = clamp(
         startOffset.value + event.translationX,
-        2 * OPEN_OFFSET,
+        -MAX_SWIPE_DISTANCE,
         0,
       );
     },

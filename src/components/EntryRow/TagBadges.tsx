@@ -13,10 +13,13 @@ interface TagBadgesProps {
   maxWidth: number;
 }
 
+/** `estimateTextWidth` is an upper bound; a badge can truncate if wider. */
+const TYPICAL_WIDTH_RATIO = 0.88;
+
 function estimateBadgesWidth(labels: string[], fontScale: number): number {
   const fontSize = typography.captionStrong.fontSize * fontScale;
   return (
-    estimateTextWidth(labels.join(''), fontSize) +
+    estimateTextWidth(labels.join(''), fontSize) * TYPICAL_WIDTH_RATIO +
     labels.length * 2 * spacing.sm +
     (labels.length - 1) * BADGE_GAP
   );

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText/AppText';
+import { CurrencyPicker } from '../../components/CurrencyPicker/CurrencyPicker';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { ScalePressable } from '../../components/ScalePressable/ScalePressable';
 import { WriteErrorBanner } from '../../components/WriteErrorBanner/WriteErrorBanner';
@@ -10,7 +11,6 @@ import { useBookUsage } from '../../hooks/useBookUsage';
 import { useOpenNewEntry } from '../../hooks/useOpenNewEntry';
 import { useSaveBook } from '../../hooks/useSaveBook';
 import { CoinIllustration } from './CoinIllustration';
-import { CurrencyPicker } from './CurrencyPicker/CurrencyPicker';
 import { useStyles } from './styles';
 
 export function EmptyMonth({ book }: { book: Book }): ReactElement {

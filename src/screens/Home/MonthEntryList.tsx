@@ -9,6 +9,8 @@ import type { Book, MonthKey } from '../../domain/types';
 import { useDayTotals } from '../../hooks/useDayTotals';
 import { useMonthEntries } from '../../hooks/useMonthEntries';
 import { useMonthTotals } from '../../hooks/useMonthTotals';
+import { useRetryFailedQueries } from '../../hooks/useRetryFailedQueries';
+import { BudgetProgressPills } from '../Budgets/BudgetProgressPills';
 import { EmptyMonth } from './EmptyMonth';
 import { useStyles } from './styles';
 
@@ -25,42 +27,37 @@ export function MonthEntryList({
   collapsedHeight,
 }: MonthEntryListProps): ReactElement {
   const styles = useStyles();
+  const retryFailedQueries = useRetryFailedQueries();
   const entriesQuery = useMonthEntries(book.id, month);
   const dayTotalsQuery = useDayTotals(book.id, month);
   // The header has no room for an error, so its failed query is reported here.
   const totalsQuery = useMonthTotals(book.id, month);
-  const failedQueries = [entriesQuery, dayTotalsQuery, totalsQuery].filter(
-    query => query.isError,
-  );
-  const hasFailed = failedQueries.length > 0;
+  const hasError =
+    entriesQuery.isError || dayTotalsQuery.isError || totalsQuery.isError;
   const sections = useDaySections(
-    hasFailed ? undefined : entriesQuery.data,
+    hasError ? undefined : entriesQuery.data,
     dayTotalsQuery.data,
     book.currency,
   );
 
   function renderPlaceholder(): ReactElement {
-    if (hasFailed) {
-      return (
-        <LoadErrorState
-          onRetry={() => failedQueries.forEach(query => query.refetch())}
-        />
-      );
+    if (hasError) {
+      return <LoadErrorState onRetry={retryFailedQueries} />;
     }
     if (entriesQuery.data?.length === 0) {
       return <EmptyMonth key={book.id} book={book} />;
     }
-    return (
-      <View style={styles.margins}>
-        <SkeletonList rowCount={5} />
-      </View>
-    );
+    return <SkeletonList rowCount={5} style={styles.listSkeleton} />;
   }
 
   return (
     <EntryList
       sections={sections}
-      header={<View style={[styles.margins, { paddingTop: expandedHeight }]} />}
+      header={
+        <View style={{ paddingTop: expandedHeight }}>
+          <BudgetProgressPills />
+        </View>
+      }
       empty={renderPlaceholder()}
       scrollResetKey={`${book.id} ${month}`}
       topInset={collapsedHeight}

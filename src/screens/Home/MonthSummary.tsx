@@ -42,22 +42,25 @@ export function MonthSummary({ book, month }: MonthSummaryProps): ReactElement {
           <AppText variant="label" color="textOnHeaderSecondary">
             {title}
           </AppText>
-          {totals ? (
-            <AmountText
-              amountMinor={totals.balanceMinor}
-              currency={book.currency}
-              variant="display"
-              color="textOnHeader"
-              maxWidth="fill"
-            />
-          ) : (
-            <Skeleton
-              width={200}
-              height={38}
-              color="headerControl"
-              style={styles.balanceSkeleton}
-            />
-          )}
+          <View style={styles.balanceFigure}>
+            {totals ? (
+              <AmountText
+                amountMinor={totals.balanceMinor}
+                currency={book.currency}
+                variant="display"
+                color="textOnHeader"
+                maxWidth="fill"
+                maxFontSizeMultiplier={1}
+              />
+            ) : (
+              <Skeleton
+                width={200}
+                height={38}
+                color="headerControl"
+                style={styles.balanceSkeleton}
+              />
+            )}
+          </View>
         </View>
       </Transition>
       <View style={isLargeText ? styles.cardColumn : styles.cardRow}>

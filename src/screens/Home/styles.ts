@@ -1,9 +1,9 @@
 import { createThemedStyles } from '../../styles/theme';
-import { radius, size, spacing } from '../../styles/tokens';
+import { radius, size, spacing, typography } from '../../styles/tokens';
 
 export const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
-  margins: { paddingHorizontal: size.screenMargin },
+  listSkeleton: { paddingHorizontal: size.screenMargin },
   titleRow: {
     flexDirection: 'row',
     justifyContent: 'space-between',
@@ -28,7 +28,8 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   chevronCircle: { backgroundColor: colors.headerControl },
   summary: { gap: spacing.md, paddingTop: 10, pointerEvents: 'none' },
   balance: { paddingHorizontal: spacing.xs },
-  balanceSkeleton: { marginVertical: 7 },
+  balanceFigure: { height: typography.display.lineHeight },
+  balanceSkeleton: { marginTop: 7 },
   cardRow: { flexDirection: 'row', gap: spacing.sm },
   cardColumn: { gap: spacing.sm },
   card: {

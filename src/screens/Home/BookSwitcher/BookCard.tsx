@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AmountText } from '../../../components/AmountText/AmountText';
 import { AppText } from '../../../components/AppText/AppText';
+import { CurrencySymbol } from '../../../components/CurrencySymbol/CurrencySymbol';
 import { BookGradient } from '../../../components/Gradient/BookGradient';
 import { Icon } from '../../../components/Icon/Icon';
 import { Skeleton } from '../../../components/Skeleton/Skeleton';
@@ -13,7 +14,6 @@ import { useBookUsage } from '../../../hooks/useBookUsage';
 import { useMonthTotals } from '../../../hooks/useMonthTotals';
 import { useToday } from '../../../hooks/useToday';
 import { useScreenMetrics } from '../../../styles/layout';
-import { CurrencySymbol } from '../CurrencySymbol/CurrencySymbol';
 import { SYMBOL_DIAMETER, useStyles } from './styles';
 
 const BALANCE_WIDTH_RATIO = 0.33;

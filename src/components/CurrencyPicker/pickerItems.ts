@@ -1,6 +1,6 @@
-import { CURRENCIES, isCurrencyCode } from '../../../domain/currencies';
-import { normalizeSearchText } from '../../../domain/text';
-import { getCurrencyName } from '../../../locales/currencyName';
+import { CURRENCIES, isCurrencyCode } from '../../domain/currencies';
+import { normalizeSearchText } from '../../domain/text';
+import { getCurrencyName } from '../../locales/currencyName';
 
 export type PickerItem =
   | { kind: 'heading'; group: 'suggested' | 'all' }

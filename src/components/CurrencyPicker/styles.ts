@@ -1,5 +1,5 @@
-import { createThemedStyles } from '../../../styles/theme';
-import { size, spacing } from '../../../styles/tokens';
+import { createThemedStyles } from '../../styles/theme';
+import { size, spacing } from '../../styles/tokens';
 
 export const SYMBOL_DIAMETER = 36;
 

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radius } from '../../../styles/tokens';
+import { radius } from '../../styles/tokens';
 
 export const styles = StyleSheet.create({
   circle: {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { FittedText } from '../../../components/FittedText/FittedText';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { useTheme, type ColorName } from '../../../styles/theme';
-import { spacing } from '../../../styles/tokens';
+import { FittedText } from '../FittedText/FittedText';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useTheme, type ColorName } from '../../styles/theme';
+import { spacing } from '../../styles/tokens';
 import { styles } from './styles';
 
 interface CurrencySymbolProps {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { AppText } from '../../../components/AppText/AppText';
-import { Divider } from '../../../components/Card/Card';
-import { Icon } from '../../../components/Icon/Icon';
-import { getCurrencyName } from '../../../locales/currencyName';
-import { useScreenMetrics } from '../../../styles/layout';
-import { spacing } from '../../../styles/tokens';
+import { AppText } from '../AppText/AppText';
+import { Divider } from '../Card/Card';
+import { Icon } from '../Icon/Icon';
+import { getCurrencyName } from '../../locales/currencyName';
+import { useScreenMetrics } from '../../styles/layout';
+import { spacing } from '../../styles/tokens';
 import { CurrencySymbol } from '../CurrencySymbol/CurrencySymbol';
 import { SYMBOL_DIAMETER, useStyles } from './styles';
 
