@@ -1,7 +1,10 @@
 /** Upper bounds of Commissioner Bold's advance widths, in em. */
 const CHARACTER_WIDTHS: [RegExp, number][] = [
-  [/[\s.,'’]/, 0.3],
-  [/[\d+−$€£¥a-ln-vx-z]/, 0.64],
+  [/[\s.,'’·ijl]/, 0.3],
+  [/[frt_]/, 0.43],
+  [/[a-ln-vx-z]/, 0.6],
+  [/[\d+−$€£¥]/, 0.64],
+  [/[#A-LNPR-VX-Z]/, 0.75],
 ];
 const DEFAULT_CHARACTER_WIDTH = 1;
 
