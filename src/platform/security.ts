@@ -12,6 +12,13 @@ export interface SecureStorage {
 export type AuthenticationResult =
   'succeeded' | 'cancelled' | 'failed' | 'unavailable';
 
+/** A cancelled prompt is the user's choice and gets no error message. */
+export function isAuthenticationError(
+  result: AuthenticationResult | undefined,
+): result is 'failed' | 'unavailable' {
+  return result === 'failed' || result === 'unavailable';
+}
+
 export interface AuthenticationPrompt {
   title: string;
   cancel: string;

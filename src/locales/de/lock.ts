@@ -37,8 +37,6 @@ export const lock = {
     title: 'Die Sperre ist an',
     hint: 'Hashpenny fragt beim Start und nach einer Minute im Hintergrund nach deinem Code.',
     biometricsError: 'Biometrie hat nicht geklappt. Versuche es erneut',
-    widgetAmounts: 'Beträge im Widget zeigen',
-    widgetAmountsHint: 'Ohne Entsperren sichtbar',
   },
   recovery: {
     title: 'Bist du es?',

@@ -1,5 +1,5 @@
 export const settings = {
-  summary: '{{books}} · {{entries}} auf diesem Handy',
+  summary: '{{counts}} auf diesem Handy',
   bookCount_one: '{{count, number}} Buch',
   bookCount_other: '{{count, number}} Bücher',
   tagManager: 'Hashtags',
@@ -27,5 +27,18 @@ export const settings = {
   about: {
     title: 'Über die App',
     version: 'Version {{version}}',
+    appName: 'Hashpenny',
+    yourData: 'Deine Daten',
+    local: {
+      title: 'Bleiben auf diesem Handy',
+      hint: 'Außer du teilst sie oder machst ein Backup',
+    },
+    noSignIn: { title: 'Keine Anmeldung', hint: 'Du brauchst kein Konto' },
+    offline: {
+      title: 'Funktioniert offline',
+      hint: 'Nur Dropbox braucht eine Verbindung',
+    },
+    legal: 'Rechtliches',
+    licenses: 'Open-Source-Lizenzen',
   },
 };

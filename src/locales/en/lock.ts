@@ -35,8 +35,6 @@ export const lock = {
     title: 'The lock is on',
     hint: 'Hashpenny asks for your passcode when it starts and after a minute in the background.',
     biometricsError: 'Biometrics did not work. Try again',
-    widgetAmounts: 'Show amounts on widget',
-    widgetAmountsHint: 'Visible without unlocking',
   },
   recovery: {
     title: 'Confirm it is you',

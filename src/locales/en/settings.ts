@@ -1,5 +1,5 @@
 export const settings = {
-  summary: '{{books}} · {{entries}}, all on this phone',
+  summary: '{{counts}}, all on this phone',
   bookCount_one: '{{count, number}} book',
   bookCount_other: '{{count, number}} books',
   tagManager: 'Tag Manager',
@@ -27,5 +27,18 @@ export const settings = {
   about: {
     title: 'About',
     version: 'Version {{version}}',
+    appName: 'Hashpenny',
+    yourData: 'Your data',
+    local: {
+      title: 'Stays on this phone',
+      hint: 'It leaves only when you share or back up',
+    },
+    noSignIn: { title: 'No sign-in', hint: 'There is no account to create' },
+    offline: {
+      title: 'Works offline',
+      hint: 'Only Dropbox needs a connection',
+    },
+    legal: 'Legal',
+    licenses: 'Open-source licences',
   },
 };

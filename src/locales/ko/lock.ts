@@ -35,8 +35,6 @@ export const lock = {
     title: '잠금을 켰어요',
     hint: '앱을 시작할 때와 1분 이상 벗어났다가 돌아올 때 암호를 물어봐요.',
     biometricsError: '생체 인식에 실패했어요. 다시 시도해 주세요',
-    widgetAmounts: '위젯에 금액 표시',
-    widgetAmountsHint: '잠금을 풀지 않아도 보여요',
   },
   recovery: {
     title: '본인 확인',

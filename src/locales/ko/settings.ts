@@ -1,5 +1,5 @@
 export const settings = {
-  summary: '이 휴대폰에 {{books}} · {{entries}}',
+  summary: '이 휴대폰에 {{counts}}',
   bookCount_other: '가계부 {{count, number}}개',
   tagManager: '태그 관리',
   tagCount_other: '태그 {{count, number}}개',
@@ -23,5 +23,18 @@ export const settings = {
   about: {
     title: '앱 정보',
     version: '버전 {{version}}',
+    appName: 'Hashpenny',
+    yourData: '내 데이터',
+    local: {
+      title: '이 휴대폰에만 저장',
+      hint: '공유하거나 백업할 때만 밖으로 나가요',
+    },
+    noSignIn: { title: '로그인 없음', hint: '계정을 만들 필요가 없어요' },
+    offline: {
+      title: '오프라인에서도 사용',
+      hint: 'Dropbox만 인터넷 연결이 필요해요',
+    },
+    legal: '법적 고지',
+    licenses: '오픈 소스 라이선스',
   },
 };

@@ -18,7 +18,10 @@ export function LockScreen(): ReactElement {
   useEffect(() => {
     Keyboard.dismiss();
     // Back must not reach the hidden navigator and sheets.
-    return device.addBackListener(() => true);
+    return device.addBackListener(() => {
+      device.exitApp();
+      return true;
+    });
   }, [device]);
 
   return (

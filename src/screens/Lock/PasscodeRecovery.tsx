@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { WriteErrorBanner } from '../../components/WriteErrorBanner/WriteErrorBanner';
 import { useAuthentication } from '../../hooks/useAuthentication';
+import { isAuthenticationError } from '../../platform/security';
 import { verifyScreenLock } from '../../services/lock/authentication';
 import { NewPasscodeStep } from '../Passcode/NewPasscodeStep';
 import { PasscodeLayout } from '../Passcode/PasscodeLayout';
@@ -21,12 +22,13 @@ export function PasscodeRecovery({
   if (result === 'succeeded') {
     return <NewPasscodeStep onSaved={onRecovered} />;
   }
-  const hasError = result === 'failed' || result === 'unavailable';
   return (
     <PasscodeLayout
       title={t('lock.recovery.title')}
       hint={t('lock.recovery.hint')}
-      error={hasError ? t(`lock.recovery.${result}`) : undefined}>
+      error={
+        isAuthenticationError(result) ? t(`lock.recovery.${result}`) : undefined
+      }>
       <View style={styles.recoveryActions}>
         <WriteErrorBanner error={verification.error} />
         <Button

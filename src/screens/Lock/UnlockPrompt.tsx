@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isAuthenticationError } from '../../platform/security';
 import { CurrentPasscodeStep } from '../Passcode/CurrentPasscodeStep';
 import { useBiometricUnlock } from './useBiometricUnlock';
 
@@ -17,12 +18,13 @@ export function UnlockPrompt({
     canPromptBiometrics,
     onUnlock,
   );
-  const hasBiometricError = result === 'failed' || result === 'unavailable';
   return (
     <CurrentPasscodeStep
       title={t('lock.unlock.title')}
       hint={t('lock.unlock.hint')}
-      error={hasBiometricError ? t(`lock.unlock.${result}`) : undefined}
+      error={
+        isAuthenticationError(result) ? t(`lock.unlock.${result}`) : undefined
+      }
       onVerified={onUnlock}
       onBiometricsPress={promptBiometrics}
     />

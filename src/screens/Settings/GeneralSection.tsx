@@ -5,10 +5,11 @@ import { IconCircle } from '../../components/IconCircle/IconCircle';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { RowGroup } from '../../components/RowGroup/RowGroup';
 import { WriteErrorBanner } from '../../components/WriteErrorBanner/WriteErrorBanner';
-import { useBooks, useCurrentBook } from '../../hooks/useBooks';
+import { useBooks } from '../../hooks/useBooks';
 import { useSaveAppearance } from '../../hooks/useSaveAppearance';
 import { usePlatform } from '../../hooks/useServiceContext';
 import { useSettings } from '../../hooks/useSettings';
+import { getWidgetBook } from '../../services/widget/widgetBook';
 import { AppearanceRow } from './AppearanceRow';
 import { useStyles } from './styles';
 
@@ -17,10 +18,7 @@ export function GeneralSection(): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const { appVersion } = usePlatform().device;
-  const { widgetBookId } = useSettings();
-  const currentBook = useCurrentBook();
-  const widgetBook =
-    useBooks().find(book => book.id === widgetBookId) ?? currentBook;
+  const widgetBook = getWidgetBook(useBooks(), useSettings());
   const saveAppearance = useSaveAppearance();
   return (
     <>

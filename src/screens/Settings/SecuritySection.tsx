@@ -5,13 +5,15 @@ import { IconCircle } from '../../components/IconCircle/IconCircle';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { SwitchRow } from '../../components/ListRow/SwitchRow';
 import { RowGroup } from '../../components/RowGroup/RowGroup';
+import { useHasEnrolledBiometrics } from '../../hooks/useAuthentication';
 import { useSettings } from '../../hooks/useSettings';
-import { LockOptionRows } from '../Passcode/LockOptionRows';
+import { BiometricsRow } from '../Passcode/BiometricsRow';
 
 export function SecuritySection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { lockEnabled } = useSettings();
+  const isEnrolled = useHasEnrolledBiometrics();
   return (
     <RowGroup title={t('settings.security')}>
       <SwitchRow
@@ -31,7 +33,7 @@ export function SecuritySection(): ReactElement {
           })
         }
       />
-      {lockEnabled && <LockOptionRows />}
+      {lockEnabled && isEnrolled && <BiometricsRow />}
     </RowGroup>
   );
 }

@@ -1,9 +1,12 @@
 import { createThemedStyles } from '../../styles/theme';
 import { radius, size, spacing, typography } from '../../styles/tokens';
 
+/** At the default text size. */
+export const TILES_HEIGHT = 114;
+
 export const useStyles = createThemedStyles(({ colors }) => ({
-  sections: { paddingTop: spacing.xxs, paddingHorizontal: size.screenMargin },
-  tiles: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xxs },
+  sections: { paddingHorizontal: size.screenMargin },
+  tiles: { flexDirection: 'row', gap: spacing.sm, paddingTop: 14 },
   stackedTiles: { flexDirection: 'column' },
   tile: {
     gap: spacing.sm,
