@@ -1,3 +1,21 @@
-export function ImportCsvScreen(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { usePickCsvFile, type CsvFile } from '../../hooks/useCsvImport';
+import { ChooseFileStep } from './ChooseFileStep';
+import { ReadFileStep } from './ReadFileStep';
+
+export function ImportCsvScreen(): ReactElement {
+  const [file, setFile] = useState<CsvFile | null>(null);
+  const { mutate, isPending, error } = usePickCsvFile(setFile);
+
+  function pickFile(): void {
+    if (!isPending) {
+      mutate();
+    }
+  }
+
+  return file && !error ? (
+    <ReadFileStep key={file.id} file={file} onPickFile={pickFile} />
+  ) : (
+    <ChooseFileStep isBusy={isPending} error={error} onPickFile={pickFile} />
+  );
 }

@@ -4,6 +4,7 @@ import { createColumnLayout } from './columnLayout';
 import { findMissingRole } from './columnRoles';
 import { guessColumnRoles } from './guessColumnRoles';
 import { buildImportPlan } from './importPlan';
+import { MAX_BOOK_COUNT } from './limits';
 import {
   createCurrencyResolver,
   listCurrencyQuestions,
@@ -46,6 +47,10 @@ export async function analyzeCsv(
     return { status: 'missingColumn', role, questions: [] };
   }
   const layout = createColumnLayout(table.columns, options.columnRoles);
+  const bookNames = new Set(table.rows.map(row => layout.getCell(row, 'book')));
+  if (bookNames.size > MAX_BOOK_COUNT) {
+    return { status: 'tooManyBooks', questions: [] };
+  }
   const resolveCurrency = createCurrencyResolver(options);
   const { records, skippedRows } = await readRecords(
     table,

@@ -17,8 +17,12 @@ export interface AmountColumn {
 export interface ColumnLayout {
   /** Our own export is read literally: no markers and no text clean-up. */
   isOwnExport: boolean;
+  dateSamples: string[];
   amountColumns: AmountColumn[];
-  indexes: Record<'note' | 'tags' | 'category' | 'anyCell', number[]>;
+  indexes: Record<
+    'note' | 'tags' | 'category' | 'unused' | 'anyCell',
+    number[]
+  >;
   /** Returns the trimmed cell, or an empty string when there is none. */
   getCell(row: CsvRow, role: ColumnRole): string;
 }
@@ -37,6 +41,7 @@ export function createColumnLayout(
   const tagIndexes = listColumnIndexes(roles, 'tags');
   return {
     isOwnExport: isOwnExport(columns),
+    dateSamples: columns[roles.indexOf('date')]?.sampleValues ?? [],
     amountColumns: listColumnIndexes(roles, ...AMOUNT_ROLES).map(index => ({
       index,
       type: TYPES_BY_ROLE[roles[index]],
@@ -48,6 +53,7 @@ export function createColumnLayout(
       category: tagIndexes.filter(
         index => !LABEL_COLUMN_NAMES.includes(headers[index].keyword),
       ),
+      unused: listColumnIndexes(roles, 'ignore'),
       anyCell: [...roles.keys()],
     },
     getCell(row, role) {

@@ -8,6 +8,7 @@ import {
 import { toDecimalString } from '../../domain/money';
 import { formatTag } from '../../domain/tags';
 import type { Book, DateRange, ProgressListener } from '../../domain/types';
+import { createProgressCounter } from '../backup/progress';
 import { BATCH_SIZE, yieldToEventLoop } from '../batches';
 import type { ServiceContext } from '../types';
 import {
@@ -41,14 +42,13 @@ export function exportCsv(
     );
     const bookIds = books.map(book => book.id);
     const entryCount = await countEntriesInRange(database, bookIds, range);
-    let writtenCount = 0;
+    const countProgress = createProgressCounter(entryCount, onProgress);
     await fileSystem.writeText(outputPath, HEADER_LINE);
     for (const book of books) {
       const query = { bookId: book.id, range, pageSize: BATCH_SIZE };
       await readEntryPages(database, query, async page => {
         await fileSystem.appendText(outputPath, formatLines(book, page));
-        writtenCount += page.length;
-        onProgress?.(writtenCount / entryCount);
+        countProgress(page.length);
         await yieldToEventLoop();
       });
     }

@@ -66,7 +66,7 @@ function isRedundantRole(role: ColumnRole, roles: ColumnRole[]): boolean {
 function canHoldRole(values: string[], role: ColumnRole): boolean {
   switch (role) {
     case 'date':
-      return values.length > 0;
+      return values.some(value => /\d/.test(value));
     case 'expenseAmount':
     case 'incomeAmount':
       return values.some(parseAmountCell) || !values.some(hasLetter);
@@ -91,35 +91,46 @@ function assignRolesByValues(
 ): ColumnRole[] {
   const roles = [...namedRoles];
 
-  function listMatches(isMatch: (value: string) => unknown): number[] {
+  function listMatches(isMatch: (values: string[]) => boolean): number[] {
     return candidateIndexes.filter(index => {
       const values = columns[index].sampleValues;
-      return (
-        roles[index] === 'ignore' &&
-        values.filter(isMatch).length > values.length / 2
-      );
+      return roles[index] === 'ignore' && values.length > 0 && isMatch(values);
     });
   }
 
-  function assignFirstMatch(role: ColumnRole, indexes: number[]): void {
+  function assignRole(
+    role: ColumnRole,
+    isMatch: (values: string[]) => boolean,
+  ): void {
     const isNeeded = !roles.includes(role) && !isRedundantRole(role, roles);
-    if (isNeeded && indexes.length > 0) {
-      roles[indexes[0]] = role;
+    const [index] = isNeeded ? listMatches(isMatch) : [];
+    if (index !== undefined) {
+      roles[index] = role;
     }
   }
 
-  assignFirstMatch('date', listMatches(createDateParser()));
-  assignFirstMatch('type', listMatches(isTypeWord));
+  assignRole('date', values => isMajority(values, createDateParser()));
+  assignRole('type', values => values.every(isTypeWord));
+  // Of several numeric columns, any could be a balance, an id or the original
+  // amount to which a currency column belongs.
+  const numericIndexes = listMatches(values => values.some(parseAmountCell));
+  if (findMissingRole(roles) === 'amount' && numericIndexes.length === 1) {
+    assignRole('amount', values => isMajority(values, parseAmountCell));
+  }
+  if (numericIndexes.length === 0 || findMissingRole(namedRoles)) {
+    assignRole('currency', values => values.every(isCurrencyMark));
+  }
   if (findMissingRole(namedRoles)) {
-    // Of several numeric columns, any could be a balance or an id.
-    const numericIndexes = listMatches(parseAmountCell);
-    if (findMissingRole(roles) === 'amount' && numericIndexes.length === 1) {
-      assignFirstMatch('amount', numericIndexes);
-    }
-    assignFirstMatch('currency', listMatches(isCurrencyMark));
-    assignFirstMatch('note', listMatches(hasLetter));
+    assignRole('note', values => isMajority(values, hasLetter));
   }
   return roles;
+}
+
+function isMajority(
+  values: string[],
+  isMatch: (value: string) => unknown,
+): boolean {
+  return values.filter(isMatch).length > values.length / 2;
 }
 
 function isTypeWord(value: string): boolean {

@@ -3,6 +3,7 @@ import type { Database } from '../../database/database';
 import { upsertEntries, type EntryInput } from '../../database/entries';
 import { createId } from '../../domain/ids';
 import type { ProgressListener } from '../../domain/types';
+import { createProgressCounter } from '../backup/progress';
 import { processInBatches } from '../batches';
 import type { ImportPlan, PlannedEntry } from './types';
 
@@ -13,7 +14,7 @@ export function importCsv(
   onProgress?: ProgressListener,
 ): Promise<void> {
   return database.runTransaction(async transaction => {
-    let writtenCount = 0;
+    const countProgress = createProgressCounter(plan.entryCount, onProgress);
     for (const { book, isNewBook, entries } of plan.targets) {
       if (isNewBook) {
         await upsertBook(transaction, book);
@@ -21,8 +22,7 @@ export function importCsv(
       await processInBatches(entries, async batch => {
         const inputs = batch.map(entry => toEntryInput(entry, book.id));
         await upsertEntries(transaction, inputs);
-        writtenCount += batch.length;
-        onProgress?.(writtenCount / plan.entryCount);
+        countProgress(batch.length);
       });
     }
   });

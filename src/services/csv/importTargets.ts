@@ -1,6 +1,5 @@
 import type { BookInput } from '../../database/books';
 import { createId } from '../../domain/ids';
-import { MAX_BOOK_NAME_LENGTH, truncateText } from '../../domain/text';
 import type { Book } from '../../domain/types';
 import { BOOK_COLORS } from '../../styles/bookColors';
 import { processInBatches } from '../batches';
@@ -54,10 +53,9 @@ function buildBook(
   colorIndex: number,
   { newBookPrefix }: ImportOptions,
 ): BookInput {
-  const name = bookName || `${newBookPrefix} ${currency}`;
   return {
     id: createId(),
-    name: truncateText(name, MAX_BOOK_NAME_LENGTH),
+    name: bookName || `${newBookPrefix} ${currency}`,
     color: BOOK_COLORS[colorIndex % BOOK_COLORS.length].base,
     currency,
   };

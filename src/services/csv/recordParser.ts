@@ -4,7 +4,7 @@ import {
   parseAmountCell,
   type AmountCell,
 } from './cells/amountCell';
-import { createDateParser, type DateCell } from './cells/dateCell';
+import { createDateColumnParser, type DateCell } from './cells/dateCell';
 import { getCells, type AmountColumn, type ColumnLayout } from './columnLayout';
 import { memoize } from './memoize';
 import type {
@@ -38,7 +38,7 @@ export function createRecordParser(
   layout: ColumnLayout,
   disabledSkipReasons: OptionalSkipReason[],
 ): (row: CsvRow) => CsvRecord | SkipReason {
-  const parseDate = createDateParser();
+  const parseDate = createDateColumnParser(layout.dateSamples);
   const getKeyword = memoize(normalizeKeyword);
 
   function getFlag(row: CsvRow, role: ColumnRole): boolean | undefined {

@@ -36,6 +36,7 @@ export type AdjustmentReason =
   | 'noteShortened'
   | 'tagShortened'
   | 'tagDropped'
+  | 'bookNameShortened'
   | 'amountRounded'
   | 'typeReversed';
 
@@ -160,6 +161,7 @@ export interface ImportPlan {
 
 export type CsvAnalysis = { questions: Question[] } & (
   | { status: 'missingColumn'; role: 'date' | 'amount' }
+  | { status: 'tooManyBooks' }
   | { status: 'openQuestion'; question: Question }
   | { status: 'ready'; plan: ImportPlan }
 );

@@ -1,4 +1,8 @@
-import { isValidLocalDate, toLocalDate } from '../../../domain/dates';
+import {
+  isValidLocalDate,
+  shiftDate,
+  toLocalDate,
+} from '../../../domain/dates';
 import type { LocalDate } from '../../../domain/types';
 import { memoize } from '../memoize';
 import type { DateOrder } from '../types';
@@ -17,6 +21,8 @@ export interface DateCell {
   utcMinutes: number | null;
 }
 
+type DateParser = (cell: string) => DateCell | null;
+
 const MAX_DATE_LENGTH = 64;
 const TWO_DIGIT_YEAR_PIVOT = 70;
 const MINUTE_MS = 60_000;
@@ -28,8 +34,31 @@ const OFFSET_PATTERN = /^(?:z|utc|gmt)? ?(?:([+-])(\d\d?):?(\d\d)?)?$/;
 const COMPACT_DATE_PATTERN = /^(\d{4})(\d\d)(\d\d)(?:\d{6})?$/;
 const TOKEN_PATTERN = /\d+|[^\d\s.,/()'-]+/g;
 
+/** A spreadsheet's day count since `SERIAL_EPOCH`, from 1982 to 2064. */
+const SERIAL_PATTERN = /^[3-5]\d{4}(?:[.,]\d+)?$/;
+const SERIAL_EPOCH = '1899-12-30';
+
+/**
+ * Like `createDateParser`, but reads serial numbers too when most of the
+ * column's `sampleValues` are such numbers.
+ */
+export function createDateColumnParser(sampleValues: string[]): DateParser {
+  const parseDate = createDateParser();
+  const serials = sampleValues.filter(value => SERIAL_PATTERN.test(value));
+  if (serials.length <= sampleValues.length / 2) {
+    return parseDate;
+  }
+  return memoize(cell =>
+    parseDate(
+      SERIAL_PATTERN.test(cell)
+        ? shiftDate(SERIAL_EPOCH, parseInt(cell, 10))
+        : cell,
+    ),
+  );
+}
+
 /** Returns a parser that caches each distinct date, whatever its time. */
-export function createDateParser(): (cell: string) => DateCell | null {
+export function createDateParser(): DateParser {
   const getReadings = memoize(parseReadings);
   return cell => {
     const text = cell.trim();

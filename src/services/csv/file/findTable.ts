@@ -1,7 +1,8 @@
 import { processInBatches } from '../../batches';
+import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '../limits';
 import type { CsvColumn, CsvRow, CsvTable, SkipReason } from '../types';
 import { normalizeKeyword } from '../vocabulary/keywords';
-import { CsvFileError, MAX_ROW_COUNT } from './CsvFileError';
+import { CsvFileError } from './CsvFileError';
 import type { ParsedRows } from './parseRows';
 import {
   countFilledCells,
@@ -20,6 +21,9 @@ export async function findTable(parsed: ParsedRows): Promise<CsvTable> {
   const names = header ?? new Array<string>(usualWidth).fill('');
   if (bodyRows.length > MAX_ROW_COUNT) {
     throw new CsvFileError('tooManyRows');
+  }
+  if (names.length > MAX_COLUMN_COUNT) {
+    throw new CsvFileError('tooManyColumns');
   }
   if (bodyRows.length === 0 || names.length < 2) {
     const hasMalformedRows = header && parsed.skippedRows.length > 0;

@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 import { yieldToEventLoop } from '../../batches';
+import { MAX_ROW_COUNT } from '../limits';
 import type { CsvTable } from '../types';
-import { CsvFileError, MAX_ROW_COUNT } from './CsvFileError';
+import { CsvFileError } from './CsvFileError';
 import { detectDialect, type Dialect } from './detectDialect';
 import { isDataRow, SAMPLE_ROW_COUNT } from './rowShapes';
 

@@ -1,7 +1,8 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import type { FileSystem } from '../../../platform/files';
+import { MAX_FILE_MEBIBYTES } from '../limits';
 import type { CsvTable } from '../types';
-import { CsvFileError, MAX_FILE_MEBIBYTES } from './CsvFileError';
+import { CsvFileError } from './CsvFileError';
 import { findTable } from './findTable';
 import { parseRows } from './parseRows';
 

@@ -65,6 +65,7 @@ export const COLUMN_NAMES: Record<ColumnRole, string[]> = {
   ignore: parseKeywords(
     `id, no, nr, #, account, accounts, account number, check number, reference,
      balance, running balance, due date, saldo, kontostand, kontonummer, 번호,
-     잔액, 거래후잔액`,
+     잔액, 거래후잔액, payment, payment method, payment type, method, paid with,
+     paid by, card, card type, zahlungsart, 결제수단`,
   ),
 };

@@ -3,7 +3,9 @@ import { isCurrencyCode } from '../../../domain/currencies';
 /** Keys are uppercase and have no full stop. */
 const CODES_BY_SYMBOL = new Map(
   Object.entries({
-    $: 'USD CAD AUD NZD SGD HKD TWD MXN ARS CLP COP UYU DOP JMD TTD FJD NAD',
+    $:
+      'USD CAD AUD NZD SGD HKD TWD MXN ARS BRL CLP COP UYU DOP ' +
+      'BBD BMD BND BSD BZD CUP FJD GYD JMD KYD LRD NAD SBD SRD TTD XCD',
     US$: 'USD',
     C$: 'CAD NIO',
     CA$: 'CAD',
@@ -18,6 +20,7 @@ const CODES_BY_SYMBOL = new Map(
     '€': 'EUR',
     EURO: 'EUR',
     '£': 'GBP',
+    'E£': 'EGP',
     '¥': 'JPY CNY',
     円: 'JPY',
     元: 'CNY TWD',

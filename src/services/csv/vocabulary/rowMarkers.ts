@@ -4,7 +4,7 @@ import { MONTHS_BY_NAME } from './calendarNames';
 interface RowMarker {
   reason: OptionalSkipReason;
   /** The cells of a row that `pattern` is tested against. */
-  scope: 'category' | 'note' | 'anyCell';
+  scope: 'category' | 'note' | 'unused' | 'anyCell';
   pattern: RegExp;
 }
 
@@ -64,6 +64,14 @@ export const ROW_MARKERS: RowMarker[] = [
       '(?:reconciliation|manual) balance adjustment',
       '(?:anfangs|end)saldo',
       '(?:전월 ?)?이월',
+    ),
+  },
+  {
+    reason: 'excluded',
+    scope: 'unused',
+    pattern: buildCellPattern(
+      'declined|denied|failed|reverted|cancell?ed',
+      'abgelehnt|storniert',
     ),
   },
   {
