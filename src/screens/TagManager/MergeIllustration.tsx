@@ -18,10 +18,12 @@ export function MergeIllustration({
   return (
     <View style={styles.illustration}>
       <TagSummary tag={sourceTag} />
-      <View style={styles.arrow}>
-        <Icon name="arrow-right" />
+      <View style={styles.mergeTarget}>
+        <View style={styles.arrow}>
+          <Icon name="arrow-right" />
+        </View>
+        <TagSummary tag={targetTag} />
       </View>
-      <TagSummary tag={targetTag} />
     </View>
   );
 }

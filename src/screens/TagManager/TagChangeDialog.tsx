@@ -47,14 +47,11 @@ export function TagChangeDialog({
   if (!references) {
     return null;
   }
-  const sentences = [
-    ...listSentences(references),
-    t('tagManager.snapshotNote'),
-  ];
+  const effects = listSentences(references).filter(Boolean).join(' ');
   return (
     <ConfirmDialog
       {...dialogProps}
-      message={sentences.filter(Boolean).join(' ')}
+      message={`${effects}\n\n${t('tagManager.snapshotNote')}`}
     />
   );
 }

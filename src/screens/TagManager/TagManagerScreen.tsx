@@ -1,24 +1,20 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../components/Chip/Chip';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { IconIllustration } from '../../components/EmptyState/IconIllustration';
 import { LoadErrorState } from '../../components/EmptyState/LoadErrorState';
-import { Icon } from '../../components/Icon/Icon';
 import { SkeletonList } from '../../components/Skeleton/SkeletonList';
 import { StackScreen } from '../../components/StackScreen/StackScreen';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useOpenNewEntry } from '../../hooks/useOpenNewEntry';
 import { useTags } from '../../hooks/useTags';
-import { size } from '../../styles/tokens';
-import { useStyles } from './styles';
+import { SortButton } from './SortButton';
 import { TagList } from './TagList';
 import { filterTags, sortTags, type TagSortOrder } from './tagListOrder';
 import { TagSearchField } from './TagSearchField';
 
 export function TagManagerScreen(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { compareText } = useFormatter();
   const openNewEntry = useOpenNewEntry();
   const { data: tags, isError, refetch } = useTags();
@@ -29,7 +25,6 @@ export function TagManagerScreen(): ReactElement {
     [compareText, sortOrder, tags],
   );
   const hasTags = sortedTags.length > 0;
-  const sortLabel = t(`tagManager.sortOrders.${sortOrder}`);
 
   function renderContent(): ReactElement {
     if (isError) {
@@ -68,24 +63,7 @@ export function TagManagerScreen(): ReactElement {
       title={t('settings.tagManager')}
       isScrollable={!hasTags}
       headerTrailing={
-        hasTags && (
-          <Chip
-            variant="header"
-            label={sortLabel}
-            accessibleName={t('tagManager.sortButton', { order: sortLabel })}
-            leading={
-              <Icon
-                name="swap-vertical"
-                size={size.iconSmall}
-                color="textOnHeader"
-              />
-            }
-            onPress={() =>
-              setSortOrder(sortOrder === 'usage' ? 'name' : 'usage')
-            }
-            style={styles.sortChip}
-          />
-        )
+        hasTags && <SortButton sortOrder={sortOrder} onChange={setSortOrder} />
       }
       headerContent={
         (hasTags || searchText !== '') && (

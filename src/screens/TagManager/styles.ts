@@ -6,7 +6,6 @@ export const ROW_DIVIDER_INSET = AVATAR_DIAMETER + 2 * spacing.md;
 
 export const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
-  sortChip: { maxWidth: '45%' },
   searchField: {
     minHeight: size.minTouchTarget,
     paddingLeft: 10,
@@ -46,6 +45,7 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   illustration: {
     alignSelf: 'stretch',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'center',
     gap: spacing.md,
     padding: spacing.md,
@@ -53,6 +53,7 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.background,
   },
+  mergeTarget: { maxWidth: '100%', flexDirection: 'row', gap: spacing.md },
   arrow: { height: size.chipHeight, justifyContent: 'center' },
   summary: { flexShrink: 1, alignItems: 'center', gap: 6 },
   summaryPill: {

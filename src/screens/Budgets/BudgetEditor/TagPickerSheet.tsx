@@ -41,13 +41,13 @@ export function TagPickerSheet({
       onClose={closeSheet}>
       <TagInput
         isActive
+        autoFocus
         tagNames={[]}
         onChangeTagNames={selectFirstTag}
         text={text}
         onChangeText={setText}
         existingTags={tags}
         placeholder={t('budgets.editor.tagPlaceholder')}
-        onFocus={() => undefined}
         onSubmit={closeSheet}
       />
     </BottomSheet>

@@ -61,7 +61,7 @@ export function useBudgetForm(
   const { t } = useTranslation();
   const formatter = useFormatter();
   const [id] = useState(() => budget?.id ?? createId());
-  const { control, formState, getValues, handleSubmit } = useForm({
+  const { control, formState, getValues, setValue, handleSubmit } = useForm({
     defaultValues: getDefaultValues(currency, budget, budgetedTagNames),
   });
 
@@ -101,7 +101,8 @@ export function useBudgetForm(
       key => changeLimit(applyAmountKey(getValues('limit'), key, currency)),
       [changeLimit, currency, getValues],
     ),
-    selectTag: tag.field.onChange,
+    selectTag: tagName =>
+      setValue('tagName', tagName, { shouldDirty: true, shouldValidate: true }),
     submitForm: (onValid, onInvalid) =>
       handleSubmit(values => {
         const limitMinor = evaluateAmount(values.limit, currency).amountMinor;

@@ -1,0 +1,93 @@
+import { act, waitFor } from '@testing-library/react-native';
+import { TEST_TODAY } from '../../test/builders';
+import { failStatements } from '../../test/failStatements';
+import {
+  buildRule,
+  createPlanContext,
+  listEntryDates,
+  setClockDate,
+} from '../../test/plans';
+import { renderApp } from '../../test/renderApp';
+import { upsertRecurringRule } from '../database/recurringRules';
+
+function waitForEntryDates({ database }, expectedDates) {
+  return waitFor(async () =>
+    expect(await listEntryDates(database)).toEqual(expectedDates),
+  );
+}
+
+function returnToForeground({ platform }) {
+  return act(async () => {
+    platform.lifecycle.setState('background');
+    platform.lifecycle.setState('active');
+  });
+}
+
+it('posts at launch', async () => {
+  const context = await createPlanContext({
+    rules: [buildRule({ nextDate: '2026-09-01' })],
+  });
+
+  await renderApp({ context });
+
+  await waitForEntryDates(context, ['2026-09-01', '2026-10-01']);
+});
+
+it('posts on foreground', async () => {
+  const context = await createPlanContext({
+    rules: [buildRule({ nextDate: '2026-11-01' })],
+  });
+  await renderApp({ context });
+  setClockDate(context, '2026-11-03');
+
+  await returnToForeground(context);
+
+  await waitForEntryDates(context, ['2026-11-01']);
+});
+
+it('posts at midnight', async () => {
+  const context = await createPlanContext({
+    rules: [buildRule({ nextDate: '2026-10-23' })],
+  });
+  await renderApp({ context });
+  context.platform.clock.setNow(new Date('2026-10-22T23:59:59'));
+
+  // Restarts the minute timer on the changed clock.
+  await returnToForeground(context);
+
+  await waitForEntryDates(context, ['2026-10-23']);
+});
+
+it('posts after a commit that adds a due rule', async () => {
+  const context = await renderApp();
+
+  await context.database.runTransaction(transaction =>
+    upsertRecurringRule(transaction, buildRule({ nextDate: TEST_TODAY })),
+  );
+
+  await waitForEntryDates(context, [TEST_TODAY]);
+});
+
+it('repeats a failed attempt on foreground', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const context = await createPlanContext({
+    rules: [buildRule({ nextDate: TEST_TODAY })],
+  });
+  const removeFailure = failStatements(
+    context.connection,
+    /INSERT INTO entry /,
+  );
+  await renderApp({ context });
+  await waitFor(() =>
+    expect(consoleError).toHaveBeenCalledWith(
+      'postDueEntries failed:',
+      expect.any(Error),
+    ),
+  );
+  consoleError.mockRestore();
+  removeFailure();
+
+  await returnToForeground(context);
+
+  await waitForEntryDates(context, [TEST_TODAY]);
+});
