@@ -7,8 +7,7 @@ import {
   listEntryDates,
   setClockDate,
 } from '../../test/plans';
-import { renderApp } from '../../test/renderApp';
-import { upsertRecurringRule } from '../database/recurringRules';
+import { navigateTo, pressControl, renderApp } from '../../test/renderApp';
 
 function waitForEntryDates({ database }, expectedDates) {
   return waitFor(async () =>
@@ -58,12 +57,15 @@ it('posts at midnight', async () => {
   await waitForEntryDates(context, ['2026-10-23']);
 });
 
-it('posts after a commit that adds a due rule', async () => {
-  const context = await renderApp();
+it('posts after a commit that makes a rule due', async () => {
+  const context = await createPlanContext({
+    rules: [buildRule({ nextDate: TEST_TODAY, isPaused: true })],
+  });
+  await renderApp({ context });
+  await navigateTo('Recurring');
+  await pressControl(/^Rent/);
 
-  await context.database.runTransaction(transaction =>
-    upsertRecurringRule(transaction, buildRule({ nextDate: TEST_TODAY })),
-  );
+  await pressControl(/^Resume/);
 
   await waitForEntryDates(context, [TEST_TODAY]);
 });

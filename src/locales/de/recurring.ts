@@ -14,9 +14,6 @@ export const recurring = {
   pauseHint: 'Keine Einträge, bis du sie fortsetzt',
   resume: 'Fortsetzen',
   resumeHint: 'Weiter am {{date}}, ohne die Pause nachzuholen',
-  deleteTitle: 'Diese Serie löschen?',
-  deleteMessage:
-    'Sie wird nicht mehr wiederholt. Ihre bisherigen Einträge bleiben.',
   frequencies: {
     daily: 'Täglich',
     weekly: 'Wöchentlich',

@@ -14,8 +14,6 @@ export const recurring = {
   pauseHint: 'Adds no entries until you resume',
   resume: 'Resume',
   resumeHint: 'Continues on {{date}}, skipping the paused time',
-  deleteTitle: 'Delete this recurring entry?',
-  deleteMessage: 'It stops repeating. The entries it has already added stay.',
   frequencies: {
     daily: 'Daily',
     weekly: 'Weekly',

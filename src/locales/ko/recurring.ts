@@ -14,8 +14,6 @@ export const recurring = {
   pauseHint: '다시 시작할 때까지 추가하지 않아요',
   resume: '다시 시작',
   resumeHint: '정지한 기간은 건너뛰고 {{date}}부터 계속돼요',
-  deleteTitle: '이 반복 내역을 삭제할까요?',
-  deleteMessage: '더 이상 반복되지 않아요. 이미 추가된 내역은 그대로 남아요.',
   frequencies: {
     daily: '매일',
     weekly: '매주',

@@ -15,9 +15,9 @@ import { UpcomingSummary } from './UpcomingSummary';
 
 export function RecurringScreen(): ReactElement {
   const { t } = useTranslation();
-  const { id: bookId, name: bookName, currency } = useCurrentBook();
+  const book = useCurrentBook();
   const openNewEntry = useOpenNewEntry();
-  const { data: rules, isError, refetch } = useRecurringRules(bookId);
+  const { data: rules, isError, refetch } = useRecurringRules(book.id);
   const [selectedRuleId, setSelectedRuleId] = useState<string | null>(null);
   const selectedRule = rules?.find(rule => rule.id === selectedRuleId);
   const hasSummary = !isError && rules?.length !== 0;
@@ -39,7 +39,7 @@ export function RecurringScreen(): ReactElement {
         <EmptyState
           illustration={<IconIllustration icon="repeat" tint="blue" />}
           title={t('recurring.emptyTitle')}
-          hint={t('recurring.emptyHint', { book: bookName })}
+          hint={t('recurring.emptyHint', { book: book.name })}
           action={addAction}
         />
       );
@@ -47,7 +47,7 @@ export function RecurringScreen(): ReactElement {
     return (
       <RuleList
         rules={rules}
-        currency={currency}
+        currency={book.currency}
         onSelect={setSelectedRuleId}
       />
     );
@@ -61,13 +61,13 @@ export function RecurringScreen(): ReactElement {
         hasSummary && <IconButton {...addAction} variant="primary" />
       }
       headerContent={
-        hasSummary && <UpcomingSummary rules={rules} currency={currency} />
+        hasSummary && <UpcomingSummary rules={rules} currency={book.currency} />
       }>
       {renderContent()}
       {selectedRule && (
         <RuleActionsSheet
           rule={selectedRule}
-          currency={currency}
+          book={book}
           onClose={() => setSelectedRuleId(null)}
         />
       )}

@@ -3,24 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
 import { Card } from '../../components/Card/Card';
-import { ConfirmDialog } from '../../components/ConfirmDialog/ConfirmDialog';
 import { IconCircle } from '../../components/IconCircle/IconCircle';
 import { ICON_ROW_INSET, ListRow } from '../../components/ListRow/ListRow';
 import { WriteErrorBanner } from '../../components/WriteErrorBanner/WriteErrorBanner';
 import { skipPastOccurrences } from '../../domain/recurrence';
-import type { RecurringRule } from '../../domain/types';
-import { useDeleteRecurringRule } from '../../hooks/useDeleteRecurringRule';
+import type { Book, RecurringRule } from '../../domain/types';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToggleRulePause } from '../../hooks/useToggleRulePause';
 import { useToday } from '../../hooks/useToday';
 import { useAppDispatch } from '../../store/hooks';
 import { openEntryEditor } from '../../store/slices/entryEditorSlice';
+import { DeleteRuleDialog } from '../EntryEditor/DeleteRuleDialog';
 import { RuleRow } from './RuleRow';
 import { useStyles } from './styles';
 
 interface RuleActionsSheetProps {
   rule: RecurringRule;
-  currency: string;
+  book: Book;
   onClose: () => void;
 }
 
@@ -31,14 +30,13 @@ interface PauseRowProps {
 
 export function RuleActionsSheet({
   rule,
-  currency,
+  book,
   onClose,
 }: RuleActionsSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const togglePause = useToggleRulePause();
-  const deleteRule = useDeleteRecurringRule();
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
 
   function editRule(): void {
@@ -50,7 +48,7 @@ export function RuleActionsSheet({
     <BottomSheet title={t('recurring.sheetTitle')} onClose={onClose}>
       <View style={styles.sheetContent}>
         <Card isOutlined>
-          <RuleRow rule={rule} currency={currency} />
+          <RuleRow rule={rule} currency={book.currency} />
         </Card>
         <WriteErrorBanner error={togglePause.error} />
         <Card isOutlined dividerInset={ICON_ROW_INSET}>
@@ -74,13 +72,10 @@ export function RuleActionsSheet({
         </Card>
       </View>
       {isDeleteDialogOpen && (
-        <ConfirmDialog
-          title={t('recurring.deleteTitle')}
-          message={t('recurring.deleteMessage')}
-          confirmLabel={t('common.delete')}
-          isBusy={deleteRule.isPending}
-          error={deleteRule.error}
-          onConfirm={() => deleteRule.mutate(rule.id, { onSuccess: onClose })}
+        <DeleteRuleDialog
+          rule={rule}
+          book={book}
+          onDeleted={onClose}
           onCancel={() => setIsDeleteDialogOpen(false)}
         />
       )}
