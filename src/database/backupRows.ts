@@ -95,10 +95,10 @@ export async function selectBackupJson(
     fieldsSql,
   } = QUERIES[arrayName];
   const [{ json }] = await reader.selectRows<{ json: string | null }>(
-    `SELECT group_concat(
-       json_object(${fieldsSql}), ',' || char(10) ORDER BY ${orderSql}
-     ) AS json
-     FROM ${table} ${joinSql} WHERE ${table}.id BETWEEN ? AND ?`,
+    `SELECT group_concat(element, ',' || char(10)) AS json FROM (
+       SELECT json_object(${fieldsSql}) AS element FROM ${table} ${joinSql}
+       WHERE ${table}.id BETWEEN ? AND ? ORDER BY ${orderSql}
+     )`,
     keyRange,
   );
   return json;

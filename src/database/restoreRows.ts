@@ -1,21 +1,11 @@
 import type { BackupRows } from '../domain/backup';
 import { normalizeSearchText } from '../domain/text';
 import type { Transaction } from './database';
+import { createTableLoad, type TableLoad } from './tableLoad';
 
-/** The inserts into one table. */
-export interface TableLoad {
-  rowCount: number;
-  /** `endIndex` is exclusive. */
-  insertRows(
-    transaction: Transaction,
-    startIndex: number,
-    endIndex: number,
-  ): Promise<unknown>;
-}
+type GetRowKey = (id: string | null) => number | null;
 
-type RowKeys = Map<string, number>;
-
-/** Children come first, so that no delete cascades. */
+/** Children come first, so that no drop cascades. */
 const LEDGER_TABLES = [
   'recurring_rule_tag',
   'recurring_rule',
@@ -26,11 +16,24 @@ const LEDGER_TABLES = [
   'book',
 ];
 
-export async function deleteLedgerRows(
+/**
+ * Drops the tables and creates them again from their stored SQL. DELETE takes
+ * about 40 times as long, because it checks the foreign keys of every row.
+ */
+export async function clearLedgerTables(
   transaction: Transaction,
 ): Promise<void> {
+  const definitions = await transaction.selectRows<{ sql: string }>(
+    `SELECT sql FROM sqlite_schema
+     WHERE tbl_name IN (SELECT value FROM json_each(?)) AND sql IS NOT NULL
+     ORDER BY type <> 'table', rowid`,
+    [JSON.stringify(LEDGER_TABLES)],
+  );
   for (const table of LEDGER_TABLES) {
-    await transaction.execute(`DELETE FROM ${table}`);
+    await transaction.execute(`DROP TABLE ${table}`);
+  }
+  for (const { sql } of definitions) {
+    await transaction.execute(sql);
   }
 }
 
@@ -40,11 +43,11 @@ export async function deleteLedgerRows(
  * per reference.
  */
 export function createTableLoads(rows: BackupRows): TableLoad[] {
-  const bookKeys = assignRowKeys(rows.books);
-  const tagKeys = assignRowKeys(rows.tags);
+  const getBookKey = assignRowKeys(rows.books);
+  const getTagKey = assignRowKeys(rows.tags);
   return [
     createTableLoad('book', rows.books, {
-      id: book => bookKeys.get(book.id),
+      id: book => getBookKey(book.id),
       uuid: book => book.id,
       name: book => book.name,
       color: book => book.color,
@@ -54,30 +57,30 @@ export function createTableLoads(rows: BackupRows): TableLoad[] {
       updated_at: book => book.updatedAt,
     }),
     createTableLoad('tag', rows.tags, {
-      id: tag => tagKeys.get(tag.id),
+      id: tag => getTagKey(tag.id),
       uuid: tag => tag.id,
       name: tag => tag.name,
       created_at: tag => tag.createdAt,
     }),
-    ...createEntryLoads(rows, bookKeys, tagKeys),
+    ...createEntryLoads(rows, getBookKey, getTagKey),
     createTableLoad('budget', rows.budgets, {
       uuid: budget => budget.id,
-      book_id: budget => bookKeys.get(budget.bookId),
-      tag_id: ({ tagId }) => (tagId === null ? null : tagKeys.get(tagId)),
+      book_id: budget => getBookKey(budget.bookId),
+      tag_id: budget => getTagKey(budget.tagId),
       limit_minor: budget => budget.limitMinor,
       created_at: budget => budget.createdAt,
       updated_at: budget => budget.updatedAt,
     }),
-    ...createRecurringRuleLoads(rows, bookKeys, tagKeys),
+    ...createRecurringRuleLoads(rows, getBookKey, getTagKey),
   ];
 }
 
 function createEntryLoads(
   { entries, entryTags }: BackupRows,
-  bookKeys: RowKeys,
-  tagKeys: RowKeys,
+  getBookKey: GetRowKey,
+  getTagKey: GetRowKey,
 ): TableLoad[] {
-  const entryKeys = assignRowKeys(entries);
+  const getEntryKey = assignRowKeys(entries);
   const linkCounts = new Map<string, number>();
   const sortOrders = entryTags.map(({ entryId }) => {
     const linkCount = linkCounts.get(entryId) ?? 0;
@@ -86,21 +89,21 @@ function createEntryLoads(
   });
   return [
     createTableLoad('entry', entries, {
-      id: entry => entryKeys.get(entry.id),
+      id: entry => getEntryKey(entry.id),
       uuid: entry => entry.id,
-      book_id: entry => bookKeys.get(entry.bookId),
+      book_id: entry => getBookKey(entry.bookId),
       type: entry => entry.type,
       amount_minor: entry => entry.amountMinor,
       date: entry => entry.date,
       note: entry => entry.note,
       normalized_note: entry => normalizeSearchText(entry.note),
-      is_recurring: entry => entry.isRecurring,
+      is_recurring: entry => Number(entry.isRecurring),
       created_at: entry => entry.createdAt,
       updated_at: entry => entry.updatedAt,
     }),
     createTableLoad('entry_tag', entryTags, {
-      entry_id: link => entryKeys.get(link.entryId),
-      tag_id: link => tagKeys.get(link.tagId),
+      entry_id: link => getEntryKey(link.entryId),
+      tag_id: link => getTagKey(link.tagId),
       sort_order: (_, index) => sortOrders[index],
     }),
   ];
@@ -108,59 +111,39 @@ function createEntryLoads(
 
 function createRecurringRuleLoads(
   { recurringRules }: BackupRows,
-  bookKeys: RowKeys,
-  tagKeys: RowKeys,
+  getBookKey: GetRowKey,
+  getTagKey: GetRowKey,
 ): TableLoad[] {
-  const ruleKeys = assignRowKeys(recurringRules);
+  const getRuleKey = assignRowKeys(recurringRules);
   const links = recurringRules.flatMap(({ id: ruleId, tagIds }) =>
     tagIds.map((tagId, sortOrder) => ({ ruleId, tagId, sortOrder })),
   );
   return [
     createTableLoad('recurring_rule', recurringRules, {
-      id: rule => ruleKeys.get(rule.id),
+      id: rule => getRuleKey(rule.id),
       uuid: rule => rule.id,
-      book_id: rule => bookKeys.get(rule.bookId),
+      book_id: rule => getBookKey(rule.bookId),
       type: rule => rule.type,
       amount_minor: rule => rule.amountMinor,
       note: rule => rule.note,
       frequency: rule => rule.frequency,
       anchor_date: rule => rule.anchorDate,
       next_date: rule => rule.nextDate,
-      is_paused: rule => rule.isPaused,
+      is_paused: rule => Number(rule.isPaused),
       created_at: rule => rule.createdAt,
       updated_at: rule => rule.updatedAt,
     }),
     createTableLoad('recurring_rule_tag', links, {
-      rule_id: link => ruleKeys.get(link.ruleId),
-      tag_id: link => tagKeys.get(link.tagId),
+      rule_id: link => getRuleKey(link.ruleId),
+      tag_id: link => getTagKey(link.tagId),
       sort_order: link => link.sortOrder,
     }),
   ];
 }
 
-function assignRowKeys(rows: { id: string }[]): RowKeys {
-  return new Map(rows.map((row, index) => [row.id, index + 1]));
-}
-
-function createTableLoad<Row>(
-  table: string,
-  rows: Row[],
-  gettersByColumn: Record<string, (row: Row, index: number) => unknown>,
-): TableLoad {
-  const columns = Object.keys(gettersByColumn);
-  const getters = Object.values(gettersByColumn);
-  const sql = `INSERT INTO ${table} (${columns.join(', ')})
-    SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')}
-    FROM json_each(?)`;
-  return {
-    rowCount: rows.length,
-    insertRows(transaction, startIndex, endIndex) {
-      const values = rows
-        .slice(startIndex, endIndex)
-        .map((row, offset) =>
-          getters.map(getValue => getValue(row, startIndex + offset)),
-        );
-      return transaction.execute(sql, [JSON.stringify(values)]);
-    },
-  };
+function assignRowKeys(rows: { id: string }[]): GetRowKey {
+  const keysById = new Map<string | null, number>(
+    rows.map((row, index) => [row.id, index + 1]),
+  );
+  return id => keysById.get(id) ?? null;
 }

@@ -43,8 +43,8 @@ it.each([
   async (dailyBackupEnabled, backupCount) => {
     const context = await createTestContext();
     await updateSettings(context.database, { dailyBackupEnabled });
+    jest.useFakeTimers({ advanceTimers: true });
     await renderApp({ context });
-    jest.useFakeTimers();
 
     await act(() => saveEntry(context.database, buildEntry()));
     await act(() => jest.advanceTimersByTimeAsync(10_000));

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { notifyManager, useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import type { ProgressListener } from '../domain/types';
 import { useFormatter } from './useFormatter';
@@ -23,9 +23,12 @@ export function useProgressMutation<Result, Input = void>(
   const [percentage, setPercentage] = useState(0);
   // `isPending` changes a render later, too late to stop a double tap.
   const isRunning = useRef(false);
+  // Scheduled like the mutation's own updates, so the two arrive in order.
+  const reportProgress = notifyManager.batchCalls((fraction: number) =>
+    setPercentage(Math.round(fraction * 100)),
+  );
   const mutation = useMutation({
-    mutationFn: (input: Input) =>
-      operation(fraction => setPercentage(Math.round(fraction * 100)), input),
+    mutationFn: (input: Input) => operation(reportProgress, input),
     onSettled() {
       isRunning.current = false;
     },

@@ -1,4 +1,4 @@
-import { listContents, unzip, zip } from 'react-native-zip-archive';
+import { BEST_SPEED, listContents, unzip, zip } from 'react-native-zip-archive';
 import { InvalidArchiveError } from '../platform/files';
 import { archiver } from './archiver';
 
@@ -7,7 +7,7 @@ jest.mock('react-native-zip-archive');
 it('zips a file, not a directory', async () => {
   await archiver.zipFile('/backup.json', '/a.zip');
 
-  expect(zip).toHaveBeenCalledWith(['/backup.json'], '/a.zip');
+  expect(zip).toHaveBeenCalledWith(['/backup.json'], '/a.zip', BEST_SPEED);
 });
 
 it('lists members with their uncompressed size', async () => {

@@ -1,4 +1,4 @@
-import { listContents, unzip, zip } from 'react-native-zip-archive';
+import { BEST_SPEED, listContents, unzip, zip } from 'react-native-zip-archive';
 import { InvalidArchiveError, type Archiver } from '../platform/files';
 
 /**
@@ -16,7 +16,7 @@ function throwReadError(error: Error): never {
 export const archiver: Archiver = {
   async zipFile(sourcePath, archivePath) {
     // A string instead of an array would name a directory.
-    await zip([sourcePath], archivePath);
+    await zip([sourcePath], archivePath, BEST_SPEED);
   },
 
   async listMembers(archivePath) {

@@ -25,7 +25,11 @@ function describeError(
   t: TFunction,
 ): BannerProps {
   if (error instanceof BackupRemoteError) {
-    return { tone: 'warning', title: t(`backup.dropbox.errors.${error.code}`) };
+    return {
+      tone: 'warning',
+      icon: error.code === 'offline' ? 'wifi-off' : undefined,
+      title: t(`backup.dropbox.errors.${error.code}`),
+    };
   }
   if (error instanceof BackupTooLargeError) {
     return {

@@ -48,6 +48,10 @@ it.each([
   ['half a zip', zipBytes.slice(0, zipBytes.length / 2)],
   ['half a backup.json', jsonBytes.slice(0, jsonBytes.length / 2)],
   ['other JSON', encodeJson({ name: 'package' })],
+  [
+    'JSON that is not UTF-8',
+    jsonBytes.map(byte => (byte > 0x7f ? 0xe9 : byte)),
+  ],
   ['a CSV file', strToU8('date,amount\n2026-10-22,1')],
   ['a JPEG image', Uint8Array.of(0xff, 0xd8, 0xff, 0xe0)],
   ['a zip without JSON', zipSync({ 'notes.txt': jsonBytes })],

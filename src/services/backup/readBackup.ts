@@ -1,4 +1,4 @@
-import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import { utf8toString, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { BACKUP_JSON_NAME, type BackupFile } from '../../domain/backup';
 import type { ProgressListener } from '../../domain/types';
 import {
@@ -27,17 +27,18 @@ export async function readBackup(
   onProgress?: ProgressListener,
 ): Promise<BackupFile> {
   const json = await readJson(platform, path).catch(error => {
-    const isContentError =
-      error instanceof InvalidArchiveError || error instanceof SyntaxError;
-    throw isContentError ? new InvalidBackupError(error.message) : error;
+    throw error instanceof InvalidArchiveError
+      ? new InvalidBackupError(error.message)
+      : error;
   });
   return validateBackup(json, onProgress);
 }
 
 async function readJson(platform: AppPlatform, path: string): Promise<unknown> {
-  const signature = decodeText(
+  // `trimStart` also removes the BOM that a text editor may have added.
+  const signature = utf8toStringLoose(
     await platform.fileSystem.readFirstBytes(path, SIGNATURE_BYTE_COUNT),
-  );
+  ).trimStart();
   if (signature.startsWith('PK')) {
     return readZippedJson(platform, path);
   }
@@ -83,10 +84,10 @@ async function readPlainJson(
   jsonPath: string,
 ): Promise<unknown> {
   assertBackupSize(await fileSystem.getFileSize(jsonPath));
-  return JSON.parse(decodeText(await fileSystem.readBytes(jsonPath)));
-}
-
-/** `trimStart` also removes the BOM that a text editor may have added. */
-function decodeText(bytes: Uint8Array): string {
-  return utf8toStringLoose(bytes).trimStart();
+  const bytes = await fileSystem.readBytes(jsonPath);
+  try {
+    return JSON.parse(utf8toString(bytes).trimStart());
+  } catch (error) {
+    throw new InvalidBackupError(`"${jsonPath}" is not UTF-8 JSON: ${error}`);
+  }
 }

@@ -75,6 +75,18 @@ describe('the ledger', () => {
     });
   });
 
+  it('keeps its tables, constraints and indexes', async () => {
+    const context = await createTestContext();
+    const schemaSql = 'SELECT name, sql FROM sqlite_schema ORDER BY name';
+    const expectedSchema = await context.database.selectRows(schemaSql);
+
+    await restoreJson(context, buildBackupJson());
+
+    expect(await context.database.selectRows(schemaSql)).toEqual(
+      expectedSchema,
+    );
+  });
+
   it('is unchanged after a failure at any statement', async () => {
     const backup = buildBackupJson();
     const trial = await createTestContext();

@@ -1,6 +1,9 @@
 import { listBooks } from '../../database/books';
 import type { Database, Transaction } from '../../database/database';
-import { createTableLoads, deleteLedgerRows } from '../../database/restoreRows';
+import {
+  clearLedgerTables,
+  createTableLoads,
+} from '../../database/restoreRows';
 import { getSettings, writeSettings } from '../../database/settings';
 import type { BackupFile, BackupRows } from '../../domain/backup';
 import { getCurrentBook } from '../../domain/books';
@@ -52,7 +55,7 @@ export function replaceLedger(
     onProgress,
   );
   return database.runTransaction(async transaction => {
-    await deleteLedgerRows(transaction);
+    await clearLedgerTables(transaction);
     for (const { rowCount, insertRows } of tableLoads) {
       for (let index = 0; index < rowCount; index += BATCH_SIZE) {
         const endIndex = Math.min(index + BATCH_SIZE, rowCount);

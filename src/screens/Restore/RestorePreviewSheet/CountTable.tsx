@@ -11,7 +11,7 @@ import { useLedgerCounts } from '../../../hooks/useLedgerCounts';
 import { useScreenMetrics } from '../../../styles/layout';
 import { useStyles } from './styles';
 
-/** An optional row is omitted when both of its counts are zero. */
+/** An optional row is shown only when its two counts differ. */
 const COUNT_ROWS = [
   { arrayName: 'books', countName: 'bookCount', isOptional: false },
   { arrayName: 'entries', countName: 'entryCount', isOptional: false },
@@ -33,7 +33,8 @@ export function CountTable({ backup }: { backup: BackupRows }): ReactElement {
   const cellStyle = isLargeText ? styles.wideCell : styles.cell;
   const visibleRows = COUNT_ROWS.filter(
     ({ arrayName, countName, isOptional }) =>
-      !isOptional || backup[arrayName].length || phoneCounts?.[countName],
+      !isOptional ||
+      (phoneCounts && phoneCounts[countName] !== backup[arrayName].length),
   );
   return (
     <Card isOutlined dividerInset={TEXT_ROW_INSET}>
