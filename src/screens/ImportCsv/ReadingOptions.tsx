@@ -9,7 +9,7 @@ import {
   type ImportPlan,
   type Question,
 } from '../../services/csv/types';
-import { CurrencyPicker } from '../Home/CurrencyPicker/CurrencyPicker';
+import { CurrencyPicker } from '../../components/CurrencyPicker/CurrencyPicker';
 import { getQuestionName, listChoiceOptions } from './messages';
 import { OptionRow } from './OptionRow';
 import type { ImportForm } from './useImportForm';
