@@ -1,3 +1,4 @@
+import { EntryEditorPage } from './pages/EntryEditorPage';
 import { HomePage } from './pages/HomePage';
 import { expect, test } from './support/test';
 
@@ -86,4 +87,19 @@ test('the header collapses on scroll and expands for another month', async ({
   await expect(app.getButton('Household')).toBeInViewport({ ratio: 1 });
   await app.getButton('Previous month').click();
   await expect(home.getBalance()).toBeInViewport({ ratio: 1 });
+});
+
+test('the list scrolls to an entry that was just saved', async ({
+  app,
+  page,
+}) => {
+  const home = new HomePage(page);
+  await app.open({ dataSet: 'sample' });
+  await home.getRow('Ramen night').waitFor();
+  await home.scrollList(5000);
+  await expect(home.getRow('Rent')).toBeInViewport();
+
+  await new EntryEditorPage(page).addEntry({ amount: 7, note: 'Bagel' });
+
+  await expect(home.getRow('Bagel')).toBeInViewport({ ratio: 1 });
 });

@@ -12,8 +12,12 @@ import { getMonthKey } from '../../../domain/dates';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useMonthTotals } from '../../../hooks/useMonthTotals';
 import { useToday } from '../../../hooks/useToday';
+import { useScreenMetrics } from '../../../styles/layout';
 import { useStyles } from './styles';
 import type { BookFieldProps } from './useBookForm';
+
+/** A shorter screen needs the space for the currency field. */
+const MIN_HEIGHT_WITH_BALANCE = 640;
 
 export function BookPreview({ control }: BookFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -23,6 +27,7 @@ export function BookPreview({ control }: BookFieldProps): ReactElement {
     control,
     name: ['id', 'name', 'color', 'currency'],
   });
+  const { height } = useScreenMetrics();
   const month = getMonthKey(useToday());
   const totals = useMonthTotals(id, month).data;
   return (
@@ -34,22 +39,24 @@ export function BookPreview({ control }: BookFieldProps): ReactElement {
       <AppText variant="title" color="textOnHeader" numberOfLines={2}>
         {normalizeBookName(name) || t('books.newBook')}
       </AppText>
-      <View>
-        <AppText variant="label" color="textOnHeaderSecondary">
-          {t('common.monthBalance', { month: formatMonth(month, 'month') })}
-        </AppText>
-        {totals ? (
-          <AmountText
-            amountMinor={totals.balanceMinor}
-            currency={currency}
-            variant="titleLarge"
-            color="textOnHeader"
-            maxWidth="fill"
-          />
-        ) : (
-          <Skeleton width={120} height={34} color="headerControl" />
-        )}
-      </View>
+      {height >= MIN_HEIGHT_WITH_BALANCE && (
+        <View>
+          <AppText variant="label" color="textOnHeaderSecondary">
+            {t('common.monthBalance', { month: formatMonth(month, 'month') })}
+          </AppText>
+          {totals ? (
+            <AmountText
+              amountMinor={totals.balanceMinor}
+              currency={currency}
+              variant="titleLarge"
+              color="textOnHeader"
+              maxWidth="fill"
+            />
+          ) : (
+            <Skeleton width={120} height={34} color="headerControl" />
+          )}
+        </View>
+      )}
     </View>
   );
 }
