@@ -11,7 +11,7 @@ import { setSelectedDate } from '../store/slices/calendarSlice';
 import { openEntryEditor } from '../store/slices/entryEditorSlice';
 import { navigationRef } from './navigationRef';
 
-/** Shows this month of the widget's book, unless that would discard a draft. */
+/** Shows this month of the widget's book. `homeUrl` resumes an open editor. */
 function useOpenWidgetUrl(): (url: string) => void {
   const dispatch = useAppDispatch();
   const today = useToday();
@@ -23,7 +23,7 @@ function useOpenWidgetUrl(): (url: string) => void {
   );
 
   return url => {
-    if (isEditorOpen) {
+    if (url === WIDGET_URLS.homeUrl && isEditorOpen) {
       return;
     }
     if (bookId !== settings.currentBookId) {
