@@ -110,6 +110,15 @@ describe('a new month with the app closed', () => {
     });
   });
 
+  it('shows January again when a flight moves the date back', async () => {
+    const snapshot = await createSnapshot({
+      now: new Date('2027-02-01T09:00:00'),
+      entries: [januaryEntry],
+    });
+
+    expect(getWidgetMonth(snapshot, '2027-01-31').balance).toBe('−$500.00');
+  });
+
   it('shows the entries that were dated ahead', async () => {
     const februaryEntry = buildEntry({ amountMinor: 900, date: '2027-02-10' });
     const snapshot = await createSnapshot({

@@ -2,7 +2,12 @@ import type { TFunction } from 'i18next';
 import { listBooks } from '../../database/books';
 import { getSettings } from '../../database/settings';
 import { listUpcomingTotals } from '../../database/upcomingTotals';
-import { getMonthKey, shiftMonth, toLocalDate } from '../../domain/dates';
+import {
+  getMonthKey,
+  shiftDate,
+  shiftMonth,
+  toLocalDate,
+} from '../../domain/dates';
 import type { LocalDate, Totals } from '../../domain/types';
 import type { Formatter } from '../../locales/localization';
 import { splitAmountText } from '../../locales/splitAmountText';
@@ -11,6 +16,9 @@ import { getBookColor } from '../../styles/bookColors';
 import type { ServiceContext } from '../types';
 import { getWidgetBook } from './widgetBook';
 import { WIDGET_URLS } from './widgetUrls';
+
+/** Travelling west can move the local date back into the previous month. */
+const MAX_TIME_ZONE_SHIFT_DAYS = 2;
 
 const ZERO_TOTALS: Totals = {
   incomeMinor: 0,
@@ -55,11 +63,11 @@ export async function buildWidgetSnapshot(
   const settings = await getSettings(database);
   const book = getWidgetBook(await listBooks(database), settings);
   const now = platform.clock.getNow();
-  const currentMonth = getMonthKey(toLocalDate(now));
+  const earliestDate = shiftDate(toLocalDate(now), -MAX_TIME_ZONE_SHIFT_DAYS);
   const hidesAmounts = settings.lockEnabled && !settings.showWidgetAmounts;
   const monthTotals = hidesAmounts
     ? []
-    : await listUpcomingTotals(database, book.id, currentMonth);
+    : await listUpcomingTotals(database, book.id, getMonthKey(earliestDate));
   const { gradientLight, gradientDark } = getBookColor(book.color);
 
   return {
