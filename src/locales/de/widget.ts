@@ -12,5 +12,5 @@ export const widget = {
   currentBookHint: 'Folgt dem geöffneten Buch',
   privacy: 'Privatsphäre',
   showAmounts: 'Beträge im Widget zeigen',
-  showAmountsHint: 'Sie sind dann ohne deinen Code lesbar',
+  showAmountsHint: 'Ohne Entsperren sichtbar',
 };

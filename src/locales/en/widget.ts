@@ -12,5 +12,5 @@ export const widget = {
   currentBookHint: 'Follows the book you have open',
   privacy: 'Privacy',
   showAmounts: 'Show amounts on widget',
-  showAmountsHint: 'They can be read without your passcode',
+  showAmountsHint: 'Visible without unlocking',
 };
