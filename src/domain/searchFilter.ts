@@ -103,7 +103,8 @@ export function completeTag(
   const precedingText = filter.text
     .normalize('NFKC')
     .replace(LAST_WORD_PATTERN, '');
-  const separator = precedingText.endsWith('-') ? '' : ' ';
+  const isExclusion = /(^|\s)-$/.test(precedingText);
+  const separator = isExclusion ? '' : ' ';
   return commitTypedTags({
     ...filter,
     text: precedingText + separator + formatTag(tagName),

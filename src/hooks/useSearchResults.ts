@@ -19,10 +19,7 @@ export interface LoadedSearchResults {
   loadNextPage: () => void;
 }
 
-type SearchResults =
-  | { status: 'loading' }
-  | { status: 'failed'; retrySearch: () => void }
-  | LoadedSearchResults;
+type SearchResults = { status: 'loading' | 'failed' } | LoadedSearchResults;
 
 function flattenPages({ pages }: InfiniteData<Entry[]>): Entry[] {
   return pages.flat();
@@ -51,13 +48,7 @@ export function useSearchResults(
   });
 
   if (summary.isError || entries.isError) {
-    return {
-      status: 'failed',
-      retrySearch() {
-        summary.refetch();
-        entries.refetch();
-      },
-    };
+    return { status: 'failed' };
   }
   if (!summary.data || !entries.data) {
     return { status: 'loading' };

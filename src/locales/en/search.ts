@@ -36,7 +36,7 @@ export const search = {
   total: 'Total {{amount}}',
   currencyTotal: '{{currency}} total',
   noMatches: 'No matching entries',
-  allTagsHint: 'An entry must have every tag you chose.',
+  allTagsHint: 'An entry must have all the tags.',
   allBooksHint: 'Remove a filter or search all books.',
   fewerFiltersHint: 'Check the spelling or remove a filter.',
   clearFilters: 'Clear filters',

@@ -34,6 +34,10 @@ export function RankingList({
   const { formatSignedAmount } = useFormatter();
   const { listBottomPadding } = useTabBarLayout();
 
+  function formatTotal(totalMinor: number): string {
+    return formatSignedAmount(getSignedAmount(type, totalMinor), currency);
+  }
+
   function renderRow(tagTotal: TagTotal, index: number): ReactElement {
     const { tagName, totalMinor, entryCount } = tagTotal;
     const isLast = index === report.tagTotals.length - 1;
@@ -44,10 +48,8 @@ export function RankingList({
           tagName={tagName}
           entryCount={entryCount}
           share={totalMinor / report.totalMinor}
-          amountText={formatSignedAmount(
-            getSignedAmount(type, totalMinor),
-            currency,
-          )}
+          amountText={formatTotal(totalMinor)}
+          widestAmountText={formatTotal(report.tagTotals[0].totalMinor)}
           onPress={() => onSelectTag(tagName)}
         />
         {!isLast && <Divider inset={RANKING_ROW_INSET} />}

@@ -20,6 +20,8 @@ interface RankingRowProps {
   /** The fraction of the period's total, from 0 to 1. */
   share: number;
   amountText: string;
+  /** The first row's amount, which selects one layout for every row. */
+  widestAmountText: string;
   onPress: () => void;
 }
 
@@ -33,6 +35,7 @@ export function RankingRow({
   entryCount,
   share,
   amountText,
+  widestAmountText,
   onPress,
 }: RankingRowProps): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +47,10 @@ export function RankingRow({
   const shareText = formatPercent(share, 1);
   const contentWidth =
     width - 2 * size.screenMargin - RANKING_ROW_INSET - spacing.lg;
-  const amountWidth = estimateTextWidth(amountText, typography.body.fontSize);
+  const amountWidth = estimateTextWidth(
+    widestAmountText,
+    typography.body.fontSize,
+  );
   const isStacked =
     isLargeText || amountWidth + MIN_LABELS_WIDTH > contentWidth;
 

@@ -12,7 +12,7 @@ import { startSearch } from '../../store/slices/searchSlice';
 import { getTagTintName } from '../../styles/tagColors';
 import { styles } from './styles';
 
-const MAX_TAG_COUNT = 11;
+const MAX_TAG_COUNT = 12;
 
 /** The untagged entries, when there are any, are always the last chip. */
 export function MostUsedTags({

@@ -25,7 +25,7 @@ export function RecentSearches(): ReactElement | null {
           key={index}
           leading={<IconCircle icon="history" tint="neutral" />}
           title={getTermsLabel(t, filter)}
-          value={[
+          subtitle={[
             getRangeLabel(t, formatter, filter.range, today),
             filter.type && t(`common.${filter.type}`),
             filter.isAllBooks && t('common.allBooks'),

@@ -9,8 +9,8 @@ export const styles = StyleSheet.create({
   tagCard: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    columnGap: 6,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
   },
 });

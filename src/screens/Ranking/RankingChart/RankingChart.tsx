@@ -44,7 +44,7 @@ export function RankingChart({
   const axisMaxMinor = getAxisMaxMinor(bars, currency);
   const contentWidth = width - 2 * (size.screenMargin + spacing.lg);
   const plotWidth =
-    contentWidth - LABEL_WIDTH - (comparison ? CHANGE_WIDTH : spacing.lg);
+    contentWidth - LABEL_WIDTH - (comparison ? CHANGE_WIDTH : spacing.xxl);
 
   function describeBar(bar: ChartBar): string {
     const values = {

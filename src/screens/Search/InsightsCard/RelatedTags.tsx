@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { AppText } from '../../../components/AppText/AppText';
 import { TagChip } from '../../../components/TagChip/TagChip';
 import type { RelatedTag } from '../../../domain/tagInsights';
+import { formatTag } from '../../../domain/tags';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useAppDispatch } from '../../../store/hooks';
 import { addSearchTag } from '../../../store/slices/searchSlice';
@@ -20,6 +21,21 @@ export function RelatedTags({
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
   const dispatch = useAppDispatch();
+
+  function renderChip({ tagName, share }: RelatedTag): ReactElement {
+    const fractionDigits = share < MIN_WHOLE_PERCENT_SHARE ? 1 : 0;
+    const shareText = formatPercent(share, fractionDigits);
+    return (
+      <TagChip
+        key={tagName}
+        tagName={tagName}
+        detail={shareText}
+        accessibleName={`${formatTag(tagName)}, ${shareText}`}
+        onPress={() => dispatch(addSearchTag(tagName))}
+      />
+    );
+  }
+
   return (
     <View style={styles.related}>
       <AppText
@@ -34,17 +50,7 @@ export function RelatedTags({
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.relatedChips}>
-        {relatedTags.map(({ tagName, share }) => (
-          <TagChip
-            key={tagName}
-            tagName={tagName}
-            detail={formatPercent(
-              share,
-              share < MIN_WHOLE_PERCENT_SHARE ? 1 : 0,
-            )}
-            onPress={() => dispatch(addSearchTag(tagName))}
-          />
-        ))}
+        {relatedTags.map(renderChip)}
       </ScrollView>
     </View>
   );

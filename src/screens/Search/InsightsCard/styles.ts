@@ -15,7 +15,7 @@ export const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   total: { maxWidth: '100%', gap: spacing.xxs },
-  average: { alignItems: 'flex-end' },
+  average: { alignItems: 'flex-end', marginLeft: 'auto' },
   legend: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   legendText: { flexShrink: 1 },
   plot: { paddingTop: VALUE_HEIGHT + spacing.xs },

@@ -6,6 +6,7 @@ import { ScalePressable } from '../../../components/ScalePressable/ScalePressabl
 import { SwitchIndicator } from '../../../components/SwitchIndicator/SwitchIndicator';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { updateSearch } from '../../../store/slices/searchSlice';
+import { useScreenMetrics } from '../../../styles/layout';
 import { RangeFilter } from './RangeFilter';
 import { useStyles } from './styles';
 import { TypeFilter } from './TypeFilter';
@@ -14,18 +15,21 @@ import { TypeFilter } from './TypeFilter';
 export const FilterRow = memo(function FilterControls(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isNarrow } = useScreenMetrics();
   const dispatch = useAppDispatch();
   const isAllBooks = useAppSelector(state => state.search.filter.isAllBooks);
   return (
-    <View style={styles.filterRow}>
+    <View style={[styles.filterRow, isNarrow && styles.narrowGap]}>
       <RangeFilter />
       <TypeFilter />
       <ScalePressable
         role="switch"
         aria-checked={isAllBooks}
         onPress={() => dispatch(updateSearch({ isAllBooks: !isAllBooks }))}
-        style={styles.booksSwitch}>
-        <AppText variant="labelStrong" color="textOnHeader">
+        style={[styles.booksSwitch, isNarrow && styles.narrowGap]}>
+        <AppText
+          variant={isNarrow ? 'captionStrong' : 'labelStrong'}
+          color="textOnHeader">
           {t('common.allBooks')}
         </AppText>
         <SwitchIndicator isOn={isAllBooks} />

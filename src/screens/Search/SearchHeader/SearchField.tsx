@@ -11,16 +11,10 @@ import {
 } from '../../../domain/searchFilter';
 import { useAppDispatch } from '../../../store/hooks';
 import { startSearch, submitSearch } from '../../../store/slices/searchSlice';
+import { useScreenMetrics } from '../../../styles/layout';
 import { FilterChips } from './FilterChips';
 import { useStyles } from './styles';
 import { useSearchInput } from './useSearchInput';
-
-/** Indexed by the number of chips, which leave less room for the text. */
-const PLACEHOLDER_KEYS = [
-  'search.placeholder',
-  'search.addTagOrText',
-  'search.addMore',
-] as const;
 
 export function SearchField({
   filter,
@@ -32,10 +26,17 @@ export function SearchField({
   const dispatch = useAppDispatch();
   const scrollRef = useRef<ScrollView>(null);
   const { inputKey, inputRef, changeText } = useSearchInput(filter);
-  const placeholderIndex = Math.min(
-    countChips(filter),
-    PLACEHOLDER_KEYS.length - 1,
-  );
+  const { isNarrow, isLargeText } = useScreenMetrics();
+
+  function getPlaceholder(): string {
+    const chipCount = countChips(filter);
+    if (chipCount === 0) {
+      return t('search.placeholder');
+    }
+    const isInputShort = chipCount > 1 || isNarrow || isLargeText;
+    return isInputShort ? t('search.addMore') : t('search.addTagOrText');
+  }
+
   return (
     <View style={styles.frame}>
       <ScrollView
@@ -48,7 +49,7 @@ export function SearchField({
           key={inputKey}
           ref={inputRef}
           label={t('common.tabs.Search')}
-          placeholder={t(PLACEHOLDER_KEYS[placeholderIndex])}
+          placeholder={getPlaceholder()}
           icon="magnify"
           iconColor="onSurface"
           chips={<FilterChips filter={filter} />}

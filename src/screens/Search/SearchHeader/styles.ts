@@ -1,7 +1,7 @@
 import { createThemedStyles } from '../../../styles/theme';
 import { radius, size, spacing } from '../../../styles/tokens';
 
-const MAX_VISIBLE_CHIP_ROWS = 3.4;
+const MAX_VISIBLE_CHIP_ROWS = 2.7;
 
 export const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
@@ -22,11 +22,12 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     columnGap: 6,
   },
+  narrowGap: { columnGap: spacing.xs },
   booksSwitch: {
     minHeight: size.minTouchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    columnGap: 6,
     marginLeft: 'auto',
   },
 }));

@@ -7,6 +7,7 @@ import {
   type SearchFilter,
 } from '../../../domain/searchFilter';
 import { useCurrentBook } from '../../../hooks/useBooks';
+import { useRetryFailedQueries } from '../../../hooks/useRetryFailedQueries';
 import { useSearchResults } from '../../../hooks/useSearchResults';
 import { NoMatchesState } from './NoMatchesState';
 import { ResultList } from './ResultList';
@@ -23,6 +24,7 @@ export function SearchResults({
 }: SearchResultsProps): ReactElement {
   const criteria = toSearchCriteria(filter, useCurrentBook().id);
   const results = useSearchResults(criteria, !isTyping);
+  const retryFailedQueries = useRetryFailedQueries();
   if (results.status === 'loaded' && results.summary.entryCount > 0) {
     return <ResultList criteria={criteria} results={results} />;
   }
@@ -30,7 +32,7 @@ export function SearchResults({
     <TabScrollView>
       {results.status === 'loading' && <SkeletonList rowCount={5} />}
       {results.status === 'failed' && (
-        <LoadErrorState onRetry={results.retrySearch} />
+        <LoadErrorState onRetry={retryFailedQueries} />
       )}
       {results.status === 'loaded' && <NoMatchesState criteria={criteria} />}
     </TabScrollView>

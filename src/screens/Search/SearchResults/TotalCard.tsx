@@ -7,7 +7,7 @@ import {
   FittedText,
   type FittedTextProps,
 } from '../../../components/FittedText/FittedText';
-import { hasBothTypes, type CurrencyTotals } from '../../../domain/search';
+import type { CurrencyTotals } from '../../../domain/search';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useScreenMetrics } from '../../../styles/layout';
 import { estimateTextWidth } from '../../../styles/textWidth';
@@ -16,6 +16,8 @@ import { TOTAL_CARD_PADDING, useStyles } from './styles';
 
 interface TotalCardProps {
   totals: CurrencyTotals;
+  /** Adds income and expense after the balance. */
+  hasTypeTotals: boolean;
   minWidth: number;
   maxWidth: number;
 }
@@ -34,16 +36,18 @@ function LabeledAmount({
   );
 }
 
-/** Widens, up to `maxWidth`, before its amounts shrink below the label size. */
+/** Widens, up to `maxWidth`, before its amounts shrink below the paragraph size. */
 export function TotalCard({
   totals,
+  hasTypeTotals,
   minWidth,
   maxWidth,
 }: TotalCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatSignedAmount } = useFormatter();
-  const minFontSize = typography.label.fontSize * useScreenMetrics().fontScale;
+  const minFontSize =
+    typography.paragraph.fontSize * useScreenMetrics().fontScale;
   const { currency, balanceMinor, incomeMinor, expenseMinor } = totals;
   const amountTexts = [balanceMinor, incomeMinor, -expenseMinor].map(
     amountMinor => formatSignedAmount(amountMinor, currency),
@@ -59,10 +63,10 @@ export function TotalCard({
       <LabeledAmount
         label={t('search.currencyTotal', { currency })}
         text={balanceText}
-        variant="amountLarge"
+        variant={width === maxWidth ? 'amountLarge' : 'headline'}
         maxWidth={textWidth}
       />
-      {hasBothTypes(totals) && (
+      {hasTypeTotals && (
         <View style={styles.typeTotals}>
           <LabeledAmount
             label={t('common.income')}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import type { CurrencyTotals } from '../../../domain/search';
+import { hasBothTypes, type CurrencyTotals } from '../../../domain/search';
 import { useScreenMetrics } from '../../../styles/layout';
 import { size } from '../../../styles/tokens';
 import { TOTAL_CARD_GAP, useStyles } from './styles';
@@ -29,6 +29,7 @@ export function TotalCards({
         <TotalCard
           key={currencyTotals.currency}
           totals={currencyTotals}
+          hasTypeTotals={totals.some(hasBothTypes)}
           minWidth={minWidth}
           maxWidth={rowWidth}
         />
