@@ -16,7 +16,7 @@ export const lock = {
     hint: 'Hashpenny ist gesperrt',
     failed: 'Biometrie hat nicht geklappt',
     unavailable:
-      'Die Biometrie wurde geändert. Schalte sie in den Einstellungen wieder ein',
+      'Die Biometrie wurde geändert. Schalte sie in den Optionen wieder ein',
   },
   lockout: {
     title: 'Zu viele Versuche',

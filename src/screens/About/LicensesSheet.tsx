@@ -34,6 +34,7 @@ export function LicensesSheet({
       </BottomSheet>
       {openNotice && (
         <BottomSheet
+          isFullHeight
           title={openNotice.name}
           onClose={() => setOpenNotice(undefined)}>
           <AppText selectable variant="paragraph">

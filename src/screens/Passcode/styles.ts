@@ -19,7 +19,7 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   },
   closeButton: { position: 'absolute', left: size.screenMargin },
   logo: { marginBottom: spacing.xl },
-  title: { marginHorizontal: 36, textAlign: 'center' },
+  title: { marginHorizontal: spacing.xxl, textAlign: 'center' },
   message: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -31,6 +31,7 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { listBottomPadding } = useTabBarLayout();
+  const { height } = useScreenMetrics();
   const summary = useLedgerSummary();
   return (
     <CollapsingHeader
@@ -43,13 +44,15 @@ export function SettingsScreen(): ReactElement {
       }
       content={<SettingsTiles />}
       estimatedContentHeight={TILES_HEIGHT}>
-      {({ onScroll, expandedHeight }) => (
+      {({ onScroll, expandedHeight, collapsedHeight }) => (
         <Animated.ScrollView
           onScroll={onScroll}
           scrollEventThrottle={16}
           contentContainerStyle={[
             styles.sections,
             { paddingTop: expandedHeight, paddingBottom: listBottomPadding },
+            // Lets the header collapse fully on a tall screen.
+            { minHeight: height + expandedHeight - collapsedHeight },
           ]}>
           <SecuritySection />
           <DataSection />
