@@ -48,11 +48,11 @@ test('home without data', async ({ app, page }) => {
   await captureScreen(page, 'home-empty');
 
   await interceptEntryQueries(page, 'rejected');
-  await app.getButton('Previous month').click();
+  await app.getButton('Next month').click();
   await captureScreen(page, 'home-error');
 
   await interceptEntryQueries(page, 'pending');
-  await app.getButton('Previous month').click();
+  await app.getButton('Next month').click();
   await captureScreen(page, 'home-loading');
 });
 

@@ -3,10 +3,12 @@ import { View } from 'react-native';
 import { CollapsingHeader } from '../../components/CollapsingHeader/CollapsingHeader';
 import { MonthSwitcher } from '../../components/MonthSwitcher/MonthSwitcher';
 import { Transition } from '../../components/Transition/Transition';
+import { shiftMonth } from '../../domain/dates';
 import { useCurrentBook } from '../../hooks/useBooks';
 import { useSelectedMonth } from '../../hooks/useSelectedMonth';
 import { BookButton } from './BookButton';
 import { MonthEntryList } from './MonthEntryList';
+import { MonthPreloader } from './MonthPreloader';
 import { MonthSummary } from './MonthSummary';
 import { useStyles } from './styles';
 
@@ -30,6 +32,7 @@ export function HomeScreen(): ReactElement {
       {scrollProps => (
         <Transition kind="monthTransition" value={month} style={styles.fill}>
           <MonthEntryList book={book} month={month} {...scrollProps} />
+          <MonthPreloader bookId={book.id} month={shiftMonth(month, -1)} />
         </Transition>
       )}
     </CollapsingHeader>
