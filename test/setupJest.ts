@@ -1,5 +1,5 @@
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -8,8 +8,11 @@ jest.mock(
 
 configure({ asyncUtilTimeout: 15000 });
 
-// Query results arrive on a timer, outside any act() scope of the test.
-notifyManager.setNotifyFunction(notify => act(notify));
+// Screen tests run the whole app on real timers and wait for its results.
+// Queries, lists and navigators then update outside act(), which is expected.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 // The query cache's five-minute timers must not keep the process alive.
 timeoutManager.setTimeoutProvider({
