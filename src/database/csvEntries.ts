@@ -2,13 +2,13 @@ import type { DateRange, EntryType, LocalDate } from '../domain/types';
 import { BOOK_KEY_SQL } from './books';
 import type { SqlReader } from './database';
 
-/** The fields of an entry that a CSV file holds, after its row key. */
+/** An entry's row key and CSV fields. `hashtags` is like "#food #lunch". */
 export type EntryTuple = [
   rowKey: number,
   date: LocalDate,
   type: EntryType,
   amountMinor: number,
-  tagNames: string[],
+  hashtags: string,
   note: string,
 ];
 
@@ -42,11 +42,11 @@ export async function readEntryPages(
   let lastDate = range.startDate;
   for (;;) {
     const [{ pageJson }] = await reader.selectRows<{ pageJson: string }>(
-      `SELECT json_group_array(json_array(id, date, type, amount_minor, json((
-         SELECT json_group_array(tag.name ORDER BY entry_tag.sort_order)
+      `SELECT json_group_array(json_array(id, date, type, amount_minor, ifnull((
+         SELECT group_concat('#' || tag.name, ' ' ORDER BY entry_tag.sort_order)
          FROM entry_tag JOIN tag ON tag.id = entry_tag.tag_id
          WHERE entry_tag.entry_id = page.id
-       )), note) ORDER BY date, id) AS pageJson
+       ), ''), note)) AS pageJson
        FROM (
          SELECT id, date, type, amount_minor, note FROM entry
          WHERE book_id = ${BOOK_KEY_SQL} AND (date, id) > (?, ?) AND date <= ?

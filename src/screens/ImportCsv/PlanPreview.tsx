@@ -53,7 +53,9 @@ export function PlanPreview({ plan, form }: PlanPreviewProps): ReactElement {
         <TargetTotals
           key={getBookKey(target.book.currency, target.bookName)}
           target={target}
-          bookLabel={<TargetBookChip target={target} form={form} />}
+          bookChip={
+            targets.length > 1 && <TargetBookChip target={target} form={form} />
+          }
         />
       ))}
     </>

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText/AppText';
 import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { IconIllustration } from '../../components/EmptyState/IconIllustration';
@@ -13,12 +12,10 @@ import { useSelectedMonth } from '../../hooks/useSelectedMonth';
 import { useUpdateSettings } from '../../hooks/useSettings';
 import { summarizeEntries } from '../../services/csv/summarizeEntries';
 import type { ImportPlan } from '../../services/csv/types';
-import { useStyles } from './styles';
 import { TargetTotals } from './TargetTotals';
 
 export function ResultStep({ plan }: { plan: ImportPlan }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const [, selectMonth] = useSelectedMonth();
   const { mutate: updateSettings, error } = useUpdateSettings();
@@ -56,15 +53,7 @@ export function ResultStep({ plan }: { plan: ImportPlan }): ReactElement {
         hint={t('csvImport.importedHint')}
       />
       {targets.map((target, index) => (
-        <TargetTotals
-          key={index}
-          target={target}
-          bookLabel={
-            <AppText variant="bodyStrong" style={styles.bookName}>
-              {target.book.name}
-            </AppText>
-          }
-        />
+        <TargetTotals key={index} target={target} />
       ))}
     </StackScreen>
   );

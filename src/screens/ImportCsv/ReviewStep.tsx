@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useId, type ReactElement } from 'react';
+import { useId, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CsvFileCard } from '../../components/CsvFileCard/CsvFileCard';
@@ -16,6 +16,7 @@ import { OpenQuestion } from './OpenQuestion';
 import { PlanPreview } from './PlanPreview';
 import { ReadingOptions } from './ReadingOptions';
 import { ResultStep } from './ResultStep';
+import { RowListSheet, type ReportKind } from './RowListSheet';
 import { RowReports } from './RowReports';
 import { useStyles } from './styles';
 import { TargetBookChip } from './TargetBookChip';
@@ -42,6 +43,7 @@ export function ReviewStep({
   const styles = useStyles();
   const { height, isLargeText } = useScreenMetrics();
   const form = useImportForm(table);
+  const [openReport, setOpenReport] = useState<ReportKind | null>(null);
   const mutation = useImportCsv();
   const isEditable = !mutation.isPending && !mutation.result;
   const query = useCsvAnalysis(useId(), table, form.options, isEditable);
@@ -57,7 +59,9 @@ export function ReviewStep({
   const hasFixedReports = height >= MIN_FIXED_REPORTS_HEIGHT && !isLargeText;
   const footer = (
     <>
-      {plan && hasFixedReports && <RowReports plan={plan} />}
+      {plan && hasFixedReports && (
+        <RowReports plan={plan} onOpen={setOpenReport} />
+      )}
       <WriteErrorBanner error={mutation.error} />
       <ImportButton
         plan={plan}
@@ -95,7 +99,7 @@ export function ReviewStep({
           <OpenQuestion analysis={analysis} form={form} />
         )}
         {plan && !hasFixedReports && (
-          <RowReports plan={plan} style={styles.block} />
+          <RowReports plan={plan} onOpen={setOpenReport} style={styles.block} />
         )}
         <ColumnList columns={table.columns} form={form} />
         {plan && <PlanPreview plan={plan} form={form} />}
@@ -106,6 +110,13 @@ export function ReviewStep({
           encodingRow={encodingRow}
         />
       </View>
+      {plan && openReport && (
+        <RowListSheet
+          kind={openReport}
+          plan={plan}
+          onClose={() => setOpenReport(null)}
+        />
+      )}
     </StackScreen>
   );
 }

@@ -4,29 +4,37 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
 import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
-import type { AdjustedRow, SkippedRow } from '../../services/csv/types';
+import type {
+  AdjustedRow,
+  ImportPlan,
+  SkippedRow,
+} from '../../services/csv/types';
 import { useBottomPadding } from '../../styles/layout';
 import { useStyles } from './styles';
 
 export type ListedRow = SkippedRow | AdjustedRow;
 
+export type ReportKind = 'skipped' | 'adjusted';
+
 interface RowListSheetProps {
-  title: string;
-  rows: ListedRow[];
+  kind: ReportKind;
+  plan: ImportPlan;
   onClose: () => void;
 }
 
 export function RowListSheet({
-  title,
-  rows,
+  kind,
+  plan,
   onClose,
 }: RowListSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const rows: ListedRow[] = plan[`${kind}Rows`];
   const paddingBottom = useBottomPadding();
   return (
     <BottomSheet
       isFullHeight
       isScrollable={false}
-      title={title}
+      title={t(`csvImport.${kind}Rows`)}
       onClose={onClose}>
       <FlashList
         data={rows}

@@ -1,39 +1,37 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, type BannerProps } from '../../components/Banner/Banner';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ImportPlan } from '../../services/csv/types';
-import { RowListSheet, type ListedRow } from './RowListSheet';
+import type { ListedRow, ReportKind } from './RowListSheet';
 
 interface RowReportsProps extends Pick<BannerProps, 'style'> {
   plan: ImportPlan;
-}
-
-interface RowReportProps extends Pick<BannerProps, 'style'> {
-  kind: 'skipped' | 'adjusted';
-  rows: ListedRow[];
+  onOpen: (kind: ReportKind) => void;
 }
 
 const MAX_SUMMARY_REASON_COUNT = 3;
 
 /** The banners that lead to the skipped rows and to the adjusted rows. */
-export function RowReports({ plan, style }: RowReportsProps): ReactElement {
+export function RowReports(props: RowReportsProps): ReactElement {
+  const { skippedRows, adjustedRows } = props.plan;
   return (
     <>
-      {plan.skippedRows.length > 0 && (
-        <RowReport kind="skipped" rows={plan.skippedRows} style={style} />
-      )}
-      {plan.adjustedRows.length > 0 && (
-        <RowReport kind="adjusted" rows={plan.adjustedRows} style={style} />
-      )}
+      {skippedRows.length > 0 && <RowReport {...props} kind="skipped" />}
+      {adjustedRows.length > 0 && <RowReport {...props} kind="adjusted" />}
     </>
   );
 }
 
-function RowReport({ kind, rows, style }: RowReportProps): ReactElement {
+function RowReport({
+  kind,
+  plan,
+  onOpen,
+  style,
+}: RowReportsProps & { kind: ReportKind }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const [isOpen, setIsOpen] = useState(false);
+  const rows: ListedRow[] = plan[`${kind}Rows`];
   const reasonCounts = useMemo(() => countReasons(rows), [rows]);
   const lines = useMemo(() => new Set(rows.map(row => row.line)), [rows]);
   const summaries = reasonCounts.map(
@@ -44,22 +42,13 @@ function RowReport({ kind, rows, style }: RowReportProps): ReactElement {
     summaries.splice(MAX_SUMMARY_REASON_COUNT, Infinity, '…');
   }
   return (
-    <>
-      <Banner
-        tone={kind === 'skipped' ? 'warning' : 'info'}
-        title={t(`csvImport.${kind}Count`, { count: lines.size })}
-        message={summaries.join(', ')}
-        onPress={() => setIsOpen(true)}
-        style={style}
-      />
-      {isOpen && (
-        <RowListSheet
-          title={t(`csvImport.${kind}Rows`)}
-          rows={rows}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <Banner
+      tone={kind === 'skipped' ? 'warning' : 'info'}
+      title={t(`csvImport.${kind}Count`, { count: lines.size })}
+      message={summaries.join(', ')}
+      onPress={() => onOpen(kind)}
+      style={style}
+    />
   );
 }
 

@@ -16,14 +16,15 @@ import { useStyles } from './styles';
 
 interface TargetTotalsProps {
   target: ImportTarget;
-  bookLabel: ReactElement;
+  /** Replaces the book's name. */
+  bookChip?: ReactElement | false;
 }
 
 const AMOUNT_WIDTH_RATIO = 0.4;
 
 export function TargetTotals({
   target,
-  bookLabel,
+  bookChip,
 }: TargetTotalsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -68,7 +69,11 @@ export function TargetTotals({
       />
       <Card dividerInset={TEXT_ROW_INSET}>
         <View style={styles.targetHeader}>
-          {bookLabel}
+          {bookChip || (
+            <AppText variant="bodyStrong" style={styles.bookName}>
+              {target.book.name}
+            </AppText>
+          )}
           <AppText variant="footnote" color="onSurfaceVariant">
             {dateRange}
           </AppText>

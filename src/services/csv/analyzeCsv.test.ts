@@ -67,6 +67,7 @@ describe('skipped rows', () => {
     ['2026-10-01,-1,,,,BTC', 'unreadableCurrency'],
     ['2026-10-01,-€1,,,,USD', 'unreadableCurrency'],
     ['Total,-10,,,,', 'total'],
+    ['2026-10-31,-10,** TOTAL (USD) **,,,', 'total'],
     ['2026-10-31,-10,Total October 2026:,,,', 'total'],
     ['2026-10-31,990,Closing balance,,,', 'balanceCorrection'],
   ])('lists %s as %s', async (line, reason) => {
@@ -91,6 +92,12 @@ describe('skipped rows', () => {
     ]);
 
     expect(plan.skippedRows).toMatchObject([{ line: 2, reason: 'excluded' }]);
+  });
+
+  it('lists an unlabelled last row that sums the others', async () => {
+    const plan = await planImport([HEADER, FOOD, FOOD, '2026-10-31,-20,,,,']);
+
+    expect(plan.skippedRows).toMatchObject([{ line: 4, reason: 'total' }]);
   });
 
   it('lists a row that fills both amount columns', async () => {

@@ -6,7 +6,6 @@ import {
   type EntryTuple,
 } from '../../database/csvEntries';
 import { toDecimalString } from '../../domain/money';
-import { formatTag } from '../../domain/tags';
 import type { Book, DateRange, ProgressListener } from '../../domain/types';
 import { createProgressCounter } from '../backup/progress';
 import { BATCH_SIZE, yieldToEventLoop } from '../batches';
@@ -56,13 +55,13 @@ export function exportCsv(
 }
 
 function formatLines(book: Book, entries: EntryTuple[]): string {
-  const rows = entries.map(([, date, type, amountMinor, tagNames, note]) => [
+  const rows = entries.map(([, date, type, amountMinor, hashtags, note]) => [
     date,
     book.name,
     type,
     toDecimalString(amountMinor, book.currency),
     book.currency,
-    tagNames.map(formatTag).join(' '),
+    hashtags,
     note,
   ]);
   const lines = Papa.unparse(rows, {

@@ -6,6 +6,7 @@ it.each([
   ['Curr', 'EUR', ['currency']],
   ['Foreign amount,Foreign currency', '-4,EUR', ['ignore', 'ignore']],
   ['', 'CR', ['type']],
+  ['Details', 'DEBIT', ['type']],
   ['Paid with', 'Credit', ['ignore']],
   ['Income', 'false', ['incomeFlag']],
   ['Book', 'Moby Dick', ['ignore']],

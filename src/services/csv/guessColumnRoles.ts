@@ -79,6 +79,8 @@ function canHoldRole(values: string[], role: ColumnRole): boolean {
         values.some(isTypeWord) ||
         new Set(values).size <= MAX_UNKNOWN_TYPE_WORDS
       );
+    case 'note':
+      return values.length === 0 || !values.every(isTypeWord);
     default:
       return true;
   }

@@ -10,8 +10,11 @@ export interface Dialect {
   newline: '\n' | '\r';
 }
 
-/** The comma is last because it also occurs inside numbers. */
-const DELIMITERS = ['\t', ';', '|', ','];
+/**
+ * The first wins a tie, so the comma, which also occurs in numbers, is late.
+ * A padded delimiter wins only when quoted cells follow the padding.
+ */
+const DELIMITERS = ['\t', ';', '|', ',', '; ', ', '];
 
 /** Excel's first line that declares the delimiter. */
 const DELIMITER_LINE_PATTERN = /^"?sep=([\t;|,])/i;

@@ -18,6 +18,10 @@ describe('layout', () => {
       'padding and uppercase names',
       ['DATE , NOTE , AMOUNT ', COFFEE.replaceAll(',', ' , '), SALARY],
     ],
+    [
+      'padding before quotes',
+      LINES.map(line => `"${line.replaceAll(',', '", "')}"`),
+    ],
     ['CRLF line ends', LINES.join('\r\n')],
     ['CR line ends', LINES.join('\r')],
     ['mixed line ends', `${HEADER}\r\n${COFFEE}\n${SALARY}\r\n`],

@@ -48,7 +48,8 @@ export const COLUMN_NAMES: Record<ColumnRole, string[]> = {
      verwendungszweck, empfänger, zahlungsempfänger, zahlungsempfänger*in,
      auftraggeber/begünstigter, auftraggeber/empfänger,
      beguenstigter/zahlungspflichtiger, 메모, 내용, 내역, 적요, 비고, 거래내용,
-     사용처, 가맹점, 가맹점명, nota, concepto, descripción, libellé`,
+     사용처, 가맹점, 가맹점명, nota, concepto, descripción, libellé,
+     omschrijving, naam/omschrijving`,
   ),
   tags: [
     ...parseKeywords(

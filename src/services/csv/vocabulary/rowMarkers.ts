@@ -10,15 +10,16 @@ interface RowMarker {
 
 /** Builds a pattern that matches a whole cell, ignoring case and padding. */
 function buildCellPattern(...alternatives: string[]): RegExp {
-  return new RegExp(`^\\s*(?:${alternatives.join('|')})[\\s:]*$`, 'i');
+  return new RegExp(`^[\\s*]*(?:${alternatives.join('|')})[\\s*:]*$`, 'i');
 }
 
 const TOTAL_WORDS =
-  '(?:grand |sub-?|monthly )?totals?|sum|(?:gesamt|zwischen|monats)?summe|' +
-  'gesamt|insgesamt|(?:총 ?)?합계|소계|총계|총액';
+  '(?:grand |net |sub-?|monthly )?totals?|sum|balance|saldo|insgesamt|' +
+  '(?:gesamt|zwischen|monats)?summe|gesamt(?:betrag)?|(?:총 ?)?합계|소계|총계|총액';
 
 const TOTAL_QUALIFIERS = [
-  'for|amount|expenses?|spent|spending|income|ausgaben|einnahmen|지출|수입',
+  'for|the|this|week|month|year|\\([^()]*\\)',
+  'amount|expenses?|spent|spending|income|ausgaben|einnahmen|지출|수입',
   '(?:19|20)\\d\\d년?|\\d{1,2}월',
   ...MONTHS_BY_NAME.keys(),
 ].join('|');
