@@ -13,6 +13,10 @@ import { runWithAutomaticBackup } from '../services/backup/automaticBackups';
 import { applyTagChange } from '../store/events';
 import { useAppDispatch } from '../store/hooks';
 import { useDatabaseQuery } from './useDatabaseQuery';
+import {
+  useProgressMutation,
+  type ProgressMutation,
+} from './useProgressMutation';
 import { useDatabase, useServiceContext } from './useServiceContext';
 
 export interface TagMerge {
@@ -46,30 +50,32 @@ export function useRenameTag(): UseMutationResult<
   });
 }
 
-export function useMergeTags(): UseMutationResult<void, Error, TagMerge> {
+export function useMergeTags(): ProgressMutation<void, TagMerge> {
   const context = useServiceContext();
   const dispatch = useAppDispatch();
-  return useMutation({
-    mutationFn: ({ sourceTag, targetTag }) =>
-      runWithAutomaticBackup(context, 'tagMerge', () =>
-        mergeTags(context.database, sourceTag.id, targetTag.id),
-      ),
-    onSuccess: (_, { sourceTag, targetTag }) =>
-      dispatch(
-        applyTagChange({ oldName: sourceTag.name, newName: targetTag.name }),
-      ),
+  return useProgressMutation(async (onProgress, { sourceTag, targetTag }) => {
+    await runWithAutomaticBackup(
+      context,
+      'tagMerge',
+      () => mergeTags(context.database, sourceTag.id, targetTag.id),
+      { onProgress },
+    );
+    dispatch(
+      applyTagChange({ oldName: sourceTag.name, newName: targetTag.name }),
+    );
   });
 }
 
-export function useDeleteTag(): UseMutationResult<void, Error, Tag> {
+export function useDeleteTag(): ProgressMutation<void, Tag> {
   const context = useServiceContext();
   const dispatch = useAppDispatch();
-  return useMutation({
-    mutationFn: tag =>
-      runWithAutomaticBackup(context, 'tagDelete', () =>
-        deleteTag(context.database, tag.id),
-      ),
-    onSuccess: (_, tag) =>
-      dispatch(applyTagChange({ oldName: tag.name, newName: null })),
+  return useProgressMutation(async (onProgress, tag) => {
+    await runWithAutomaticBackup(
+      context,
+      'tagDelete',
+      () => deleteTag(context.database, tag.id),
+      { onProgress },
+    );
+    dispatch(applyTagChange({ oldName: tag.name, newName: null }));
   });
 }

@@ -44,7 +44,7 @@ export function DeleteTagDialog({
       confirmLabel={t('common.delete')}
       isBusy={deleteTag.isPending}
       error={deleteTag.error}
-      onConfirm={() => deleteTag.mutate(tag, { onSuccess: finishDelete })}
+      onConfirm={() => deleteTag.mutate(tag, finishDelete)}
       onCancel={onClose}
     />
   );

@@ -65,7 +65,7 @@ export function MergeTagsDialog({
       confirmVariant="primary"
       isBusy={mergeTags.isPending}
       error={mergeTags.error}
-      onConfirm={() => mergeTags.mutate(merge, { onSuccess: finishMerge })}
+      onConfirm={() => mergeTags.mutate(merge, finishMerge)}
       onCancel={onClose}
     />
   );
