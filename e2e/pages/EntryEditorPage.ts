@@ -54,6 +54,18 @@ export class EntryEditorPage {
     await this.sheet.waitFor({ state: 'detached' });
   }
 
+  /** Deletes the open entry or rule and confirms. */
+  async deleteRecord() {
+    await this.getButton('Delete').click();
+    await this.page
+      .getByRole('alertdialog')
+      .getByRole('button', { name: 'Delete' })
+      .click();
+    await this.page
+      .getByLabel('Amount', { exact: true })
+      .waitFor({ state: 'detached' });
+  }
+
   async addEntry({
     type = 'expense',
     amount,

@@ -16,7 +16,7 @@ function convertToKeys(text: string): AmountKey[] {
 
 /**
  * The last separator of `numberText` is a decimal separator, unless it differs
- * from `decimalSeparator` and three digits follow it.
+ * from `decimalSeparator` and the text reads as an integer in groups of three.
  */
 function removeGrouping(numberText: string, decimalSeparator: string): string {
   const separators = numberText.replace(/\d/g, '');
@@ -24,6 +24,7 @@ function removeGrouping(numberText: string, decimalSeparator: string): string {
   const lastGroup = groups[groups.length - 1];
   const isGroupedInteger =
     lastGroup.length === 3 &&
+    Number(groups[0]) > 0 &&
     separators !== decimalSeparator &&
     new Set(separators).size === 1;
   return separators === '' || isGroupedInteger

@@ -10,7 +10,10 @@ import { IconButton } from '../../../components/IconButton/IconButton';
 import { SegmentedToggle } from '../../../components/SegmentedToggle/SegmentedToggle';
 import type { EditorTarget, EntryDraft } from '../../../domain/entryDraft';
 import type { Book } from '../../../domain/types';
-import { CONTROL_MAX_FONT_SCALE } from '../../../styles/layout';
+import {
+  CONTROL_MAX_FONT_SCALE,
+  useScreenMetrics,
+} from '../../../styles/layout';
 import { useEditorLayout } from '../useEditorLayout';
 import { DraftSummary } from './DraftSummary';
 import { useStyles } from './styles';
@@ -28,6 +31,11 @@ interface EditorHeaderProps {
   /** Shown below the title row unless `isCollapsed`. */
   children: ReactNode;
 }
+
+const TYPE_OPTIONS = [
+  { value: 'expense', icon: 'arrow-top-right' },
+  { value: 'income', icon: 'arrow-bottom-left' },
+] as const;
 
 export function EditorHeader({
   target,
@@ -50,7 +58,7 @@ export function EditorHeader({
         style={[
           styles.header,
           !isCollapsed && styles.expandedHeader,
-          isShort && styles.shortHeader,
+          isShort && !isCollapsed && styles.shortHeader,
         ]}>
         <BookGradient color={book.color} />
         <View style={[styles.handle, isShort && styles.shortHandle]} />
@@ -97,21 +105,15 @@ export function EditorHeader({
 function TypeToggle(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isNarrow } = useScreenMetrics();
   const { field } = useController<EntryDraft, 'type'>({ name: 'type' });
   return (
     <SegmentedToggle
-      options={[
-        {
-          value: 'expense',
-          label: t('common.expense'),
-          icon: 'arrow-top-right',
-        },
-        {
-          value: 'income',
-          label: t('common.income'),
-          icon: 'arrow-bottom-left',
-        },
-      ]}
+      options={TYPE_OPTIONS.map(({ value, icon }) => ({
+        value,
+        label: t(`common.${value}`),
+        icon: isNarrow ? undefined : icon,
+      }))}
       selectedValue={field.value}
       onChange={field.onChange}
       isOnHeader
