@@ -1,13 +1,28 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { listEntries } from '../src/database/entries';
 import { ALL_TIME } from '../src/domain/dates';
 import { TEST_BOOK } from './builders';
 import { getKeyNames } from './keypadKeys';
 import { pressControl } from './renderApp';
 
+async function waitUntilEditorOpens() {
+  const { height } = Dimensions.get('window');
+  await waitFor(() =>
+    expect(screen.getByTestId('AnimatedView')).toHaveStyle({ height }),
+  );
+}
+
 export async function openNewEntry(name = 'Add entry') {
   const buttons = await screen.findAllByRole('button', { name });
   await userEvent.setup().press(buttons.at(-1));
+  await waitUntilEditorOpens();
+}
+
+/** Presses the row or button `name`, which opens the editor. */
+export async function openEditorFrom(name) {
+  await pressControl(name);
+  await waitUntilEditorOpens();
 }
 
 /** Presses the keypad keys for `text`, such as "12.50" or "37/2+6". */

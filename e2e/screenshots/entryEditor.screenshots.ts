@@ -44,6 +44,14 @@ test('stored entry', async ({ app, page }) => {
   await captureScreen(page, 'entry-delete-dialog');
 });
 
+test('recurring rule', async ({ app, page }) => {
+  await app.open({ dataSet: 'sample' });
+  await app.openSetting('Recurring');
+  await app.getButton(/Gym membership/).click();
+  await app.getButton(/^Edit/).click();
+  await captureScreen(page, 'entry-editor-rule');
+});
+
 test('longest content', async ({ app, page }) => {
   const editor = new EntryEditorPage(page);
   await app.open({ dataSet: 'longest' });

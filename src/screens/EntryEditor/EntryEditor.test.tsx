@@ -6,8 +6,10 @@ import {
   TEST_BOOK,
   TEST_TODAY,
 } from '../../../test/builders';
+import { delayCommits } from '../../../test/delayCommits';
 import {
   listSavedEntries,
+  openEditorFrom,
   openNewEntry,
   saveAndClose,
   typeAmount,
@@ -210,11 +212,8 @@ describe('a failed or slow write', () => {
   });
 
   it('ignores keys, Save and Close until the write ends', async () => {
-    const { database } = await renderApp();
-    let unblockWrites;
-    database.runWithWritesBlocked(
-      () => new Promise(resolve => (unblockWrites = resolve)),
-    );
+    const { connection, database } = await renderApp();
+    const releaseCommits = delayCommits(connection);
     await openNewEntry();
     await typeAmount('5');
 
@@ -224,7 +223,7 @@ describe('a failed or slow write', () => {
     await pressControl('Save');
     await pressControl('Close');
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('−$5');
-    unblockWrites();
+    releaseCommits();
     await waitUntilEditorCloses();
 
     expect(await listSavedEntries(database)).toMatchObject([
@@ -243,7 +242,7 @@ describe('a stored entry', () => {
   it('changes only the edited field', async () => {
     const { database } = await renderApp({ entries: [entry] });
 
-    await pressControl(/^Lunch/);
+    await openEditorFrom(/^Lunch/);
     await typeAmount('12');
     await saveAndClose();
 
@@ -262,7 +261,7 @@ describe('a stored entry', () => {
     await pressControl('All books', 'switch');
     await pressControl(/^#food/);
 
-    await pressControl(/^Lunch/);
+    await openEditorFrom(/^Lunch/);
     await typeAmount('900');
     await saveAndClose();
 
@@ -274,7 +273,7 @@ describe('a stored entry', () => {
   it('is deleted after a confirmation', async () => {
     const { database } = await renderApp({ entries: [entry] });
 
-    await pressControl(/^Lunch/);
+    await openEditorFrom(/^Lunch/);
     await pressControl('Delete');
     await screen.findByText(
       '“Lunch”, −$10.00 on Oct 16, will be removed from Household.',
@@ -288,7 +287,7 @@ describe('a stored entry', () => {
   it('stays when the confirmation is cancelled', async () => {
     const { database } = await renderApp({ entries: [entry] });
 
-    await pressControl(/^Lunch/);
+    await openEditorFrom(/^Lunch/);
     await pressControl('Delete');
     await pressControl('Cancel');
 
@@ -297,7 +296,7 @@ describe('a stored entry', () => {
 
   it('reports a failed delete in the dialog', async () => {
     const { connection } = await renderApp({ entries: [entry] });
-    await pressControl(/^Lunch/);
+    await openEditorFrom(/^Lunch/);
     failStatements(connection, /^DELETE/);
 
     await pressControl('Delete');

@@ -9,7 +9,7 @@ import { useIsSavingDraft } from './useSaveDraft';
 
 interface EntryEditorProps {
   /** Tells whether the screen behind the editor will show a saved row. */
-  isDayListFocused?: () => boolean;
+  isDayListFocused: () => boolean;
 }
 
 /** The sheet is a native Modal, which would stay above the lock screen. */
@@ -19,7 +19,7 @@ export function EntryEditor(props: EntryEditorProps): ReactElement | null {
 }
 
 function UnlockedEntryEditor({
-  isDayListFocused = () => false,
+  isDayListFocused,
 }: EntryEditorProps): ReactElement | null {
   const dispatch = useAppDispatch();
   const books = useBooks();

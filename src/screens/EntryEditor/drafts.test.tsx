@@ -1,8 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildBook, buildEntry, TEST_BOOK } from '../../../test/builders';
+import { createTestContext } from '../../../test/createTestContext';
+import { delayCommits } from '../../../test/delayCommits';
 import {
   closeEditor,
   listSavedEntries,
+  openEditorFrom,
   openNewEntry,
   saveAndClose,
   typeAmount,
@@ -10,8 +13,6 @@ import {
   waitUntilEditorCloses,
 } from '../../../test/entryEditor';
 import { pressControl, renderApp } from '../../../test/renderApp';
-import { saveBook } from '../../database/books';
-import { updateSettings } from '../../database/settings';
 import { setPasscode } from '../../services/lock/passcode';
 
 const getAmountField = () => screen.getByLabelText('Amount');
@@ -111,25 +112,27 @@ describe('a closed draft', () => {
   });
 
   it('does not appear in another book', async () => {
-    const tripBook = buildBook();
-    const { database } = await renderApp({ books: [TEST_BOOK, tripBook] });
+    await renderApp({ books: [TEST_BOOK, buildBook()] });
     await typeDraft();
     await closeEditor();
 
-    await act(() => updateSettings(database, { currentBookId: tripBook.id }));
-    await screen.findByText('Trip');
+    await pressControl('Household');
+    await pressControl(/^Trip/);
+    await screen.findByLabelText('Trip');
     await openNewEntry();
 
     expect(getAmountField()).toHaveDisplayValue('$0');
   });
 
   it('loses only its amount when the currency changes', async () => {
-    const { database } = await renderApp();
+    await renderApp();
     await typeDraft();
     await closeEditor();
 
-    await act(() => saveBook(database, { ...TEST_BOOK, currency: 'JPY' }));
-    await screen.findAllByText(/JPY/);
+    await pressControl('USD · Change');
+    await typeText('Search by name or code', 'JPY');
+    await pressControl(/^JPY/, 'radio');
+    await screen.findByText('JPY · Change');
     await openNewEntry();
 
     expect(getAmountField()).toHaveDisplayValue('¥0');
@@ -138,13 +141,13 @@ describe('a closed draft', () => {
 
   it('of a stored entry is separate from that of a new one', async () => {
     await renderApp({ entries: [buildEntry({ note: 'Lunch' })] });
-    await pressControl(/^Lunch/);
+    await openEditorFrom(/^Lunch/);
     await typeAmount('7');
     await closeEditor();
     await typeDraft();
     await closeEditor();
 
-    await pressControl(/^Lunch/);
+    await openEditorFrom(/^Lunch/);
 
     expect(getAmountField()).toHaveDisplayValue('−$7');
   });
@@ -174,19 +177,54 @@ describe('Android Back', () => {
   });
 });
 
-it('unmounts the sheet while locked and returns with the draft', async () => {
-  const context = await renderApp();
-  await act(() => setPasscode(context, '1234'));
-  await typeDraft();
-
-  await act(async () => context.platform.simulateBackground(61_000));
-  expect(
-    screen.queryByTestId('Modal', { includeHiddenElements: true }),
-  ).toBeNull();
-  for (const digit of '1234') {
-    await pressControl(digit);
+describe('the lock', () => {
+  async function unlockApp() {
+    for (const digit of '1234') {
+      await pressControl(digit);
+    }
   }
 
-  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('−$12');
-  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Tea');
+  async function typeDraftWithLockOn() {
+    const context = await createTestContext();
+    await setPasscode(context, '1234');
+    await renderApp({ context });
+    await unlockApp();
+    await typeDraft();
+    return context;
+  }
+
+  it('unmounts the sheet', async () => {
+    const { platform } = await typeDraftWithLockOn();
+
+    await act(async () => platform.simulateBackground(61_000));
+
+    expect(
+      screen.queryByTestId('Modal', { includeHiddenElements: true }),
+    ).toBeNull();
+  });
+
+  it('returns to the draft', async () => {
+    const { database, platform } = await typeDraftWithLockOn();
+
+    await act(async () => platform.simulateBackground(61_000));
+    await unlockApp();
+    await saveAndClose();
+
+    expect(await listSavedEntries(database)).toMatchObject([
+      { amountMinor: 1200, note: 'Tea' },
+    ]);
+  });
+
+  it('leaves no draft of a save that it interrupted', async () => {
+    const { connection, platform } = await typeDraftWithLockOn();
+    const releaseCommits = delayCommits(connection);
+    await pressControl('Save');
+
+    await act(async () => platform.simulateBackground(61_000));
+    releaseCommits();
+    await unlockApp();
+    await openNewEntry();
+
+    expect(getAmountField()).toHaveDisplayValue('$0');
+  });
 });

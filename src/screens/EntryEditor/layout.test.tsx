@@ -1,9 +1,13 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { buildEntry, TEST_BOOK } from '../../../test/builders';
-import { openNewEntry, typeText } from '../../../test/entryEditor';
+import {
+  openEditorFrom,
+  openNewEntry,
+  typeText,
+} from '../../../test/entryEditor';
 import { getKeyNames } from '../../../test/keypadKeys';
-import { pressControl, renderApp } from '../../../test/renderApp';
+import { renderApp } from '../../../test/renderApp';
 import { MAX_AMOUNT_MINOR } from '../../domain/money';
 import { estimateTextWidth } from '../../styles/textWidth';
 
@@ -44,7 +48,7 @@ describe('at 200% text size', () => {
       books: [{ ...TEST_BOOK, currency: 'KRW' }],
       entries: [buildEntry({ note: 'House', amountMinor: MAX_AMOUNT_MINOR })],
     });
-    await pressControl(/^House, /);
+    await openEditorFrom(/^House, /);
   });
 
   it('fits every digit of the largest amount', () => {

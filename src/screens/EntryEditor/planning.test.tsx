@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildEntry, TEST_BOOK } from '../../../test/builders';
 import {
   listSavedEntries,
+  openEditorFrom,
   openNewEntry,
   saveAndClose,
   typeAmount,
@@ -34,7 +35,7 @@ describe('Repeat', () => {
       entries: [buildEntry({ note: 'Rent', isRecurring: true })],
     });
 
-    await pressControl(/^Rent/);
+    await openEditorFrom(/^Rent/);
 
     expect(screen.getByLabelText('Date, Today')).toBeOnTheScreen();
     expect(screen.queryByLabelText(/^Repeat/)).toBeNull();
@@ -57,7 +58,7 @@ describe('editing a rule', () => {
     await renderApp({ context });
     await navigateTo('Recurring');
     await pressControl(/Gym/);
-    await pressControl('Edit');
+    await openEditorFrom('Edit');
     return context;
   }
 

@@ -2,6 +2,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { buildEntry } from '../../../test/builders';
 import {
   listSavedEntries,
+  openEditorFrom,
   openNewEntry,
   saveAndClose,
   typeAmount,
@@ -174,7 +175,7 @@ describe('a #tag in the note', () => {
       entries: [buildEntry({ note: 'Latte #cafe', tagNames: ['coffee'] })],
     });
 
-    await pressControl(/^Latte/);
+    await openEditorFrom(/^Latte/);
     await typeAmount('5');
 
     expect(await saveAndListTags(database)).toEqual(['coffee']);

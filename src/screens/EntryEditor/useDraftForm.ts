@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -53,7 +53,6 @@ export function useDraftForm(
   );
   const [initialDraft] = useState(() => createDraft(target, currency));
   const [isRestored, setIsRestored] = useState(keptDraft !== undefined);
-  const isFinished = useRef(false);
 
   const form = useForm<EntryDraft, unknown, ValidDraft>({
     defaultValues: keptDraft
@@ -67,7 +66,7 @@ export function useDraftForm(
 
   useLayoutEffect(
     () => () => {
-      if (!isOpen || isFinished.current) {
+      if (!isOpen) {
         return;
       }
       const draft = getValues();
@@ -87,10 +86,7 @@ export function useDraftForm(
       reset(initialDraft);
       setIsRestored(false);
     },
-    finishEditing() {
-      isFinished.current = true;
-      dispatch(finishDraft(draftKey));
-    },
+    finishEditing: () => dispatch(finishDraft(draftKey)),
   };
 }
 

@@ -7,6 +7,7 @@ import {
 import { applyTagChange, resetLedgerState } from '../events';
 import {
   entryEditorSlice,
+  finishDraft,
   keepDraft,
   openEntryEditor,
 } from './entryEditorSlice';
@@ -59,4 +60,16 @@ it('gives a kept draft the frequency that the editor opens with', () => {
   );
 
   expect(draft.frequency).toBe('monthly');
+});
+
+it('ignores the draft that a form hands over after its save', () => {
+  const draft = { ...createDraft(target, 'USD'), note: 'Saved' };
+
+  const state = [
+    openEntryEditor(target),
+    finishDraft(draftKey),
+    keepDraft({ draftKey, draft, currency: 'USD' }),
+  ].reduce(entryEditorSlice.reducer, undefined);
+
+  expect(state.keptDrafts).toEqual({});
 });

@@ -20,6 +20,8 @@ export interface EntryEditorState {
   target: EditorTarget | null;
   /** Increases on every open, which gives each one its own form state. */
   openCount: number;
+  /** True from a save or a delete until the next open. */
+  isFinished: boolean;
   /** Unsaved drafts by `getDraftKey`. */
   keptDrafts: Partial<Record<string, KeptDraft>>;
   /** The entry saved last, whose row the lists highlight. */
@@ -29,6 +31,7 @@ export interface EntryEditorState {
 const initialState: EntryEditorState = {
   target: null,
   openCount: 0,
+  isFinished: false,
   keptDrafts: {},
   savedEntryId: null,
 };
@@ -48,6 +51,7 @@ export const entryEditorSlice = createSlice({
       }
       state.target = target;
       state.openCount += 1;
+      state.isFinished = false;
       state.savedEntryId = null;
       const keptDraft = state.keptDrafts[draftKey];
       if (keptDraft && target.kind === 'newEntry' && target.frequency) {
@@ -60,7 +64,9 @@ export const entryEditorSlice = createSlice({
     /** A blank draft is kept through a lock, but not after a close. */
     keepDraft(state, action: PayloadAction<KeptDraft & { draftKey: string }>) {
       const { draftKey, ...keptDraft } = action.payload;
-      if (isOpenOn(state, draftKey) || !isBlankDraft(keptDraft.draft)) {
+      const isNeeded =
+        isOpenOn(state, draftKey) || !isBlankDraft(keptDraft.draft);
+      if (isNeeded && !state.isFinished) {
         state.keptDrafts[draftKey] = keptDraft;
       } else {
         delete state.keptDrafts[draftKey];
@@ -74,6 +80,7 @@ export const entryEditorSlice = createSlice({
       delete state.keptDrafts[draftKey];
       if (isOpenOn(state, draftKey)) {
         state.target = null;
+        state.isFinished = true;
       }
     },
     setSavedEntryId(state, action: PayloadAction<string>) {

@@ -15,8 +15,8 @@ import type { EditorFieldProps } from './fieldProps';
 import { LimitCounter } from './LimitCounter';
 import { TEXT_INSET, useStyles } from './styles';
 
-/** The screen margins, the icon and the padding around the text. */
-const FRAME_WIDTH = 96;
+/** The screen margins, padding, icon and counter beside the text. */
+const FRAME_WIDTH = 130;
 
 /** A longer note scrolls inside the field, so its caret stays on screen. */
 function getRowCount(note: string, metrics: ScreenMetrics): number {
@@ -40,6 +40,7 @@ export function NoteField({
   const metrics = useScreenMetrics();
   const { control, clearErrors } = useFormContext<EntryDraft>();
   const { field, fieldState } = useController({ control, name: 'note' });
+  const rowCount = getRowCount(field.value, metrics);
   const errorMessage = fieldState.error?.message;
 
   function changeNote(note: string): void {
@@ -70,10 +71,10 @@ export function NoteField({
           onFocus={() => onFocus()}
           onSubmitEditing={() => onSubmit()}
           multiline
-          numberOfLines={getRowCount(field.value, metrics)}
+          numberOfLines={rowCount}
           enterKeyHint="done"
           submitBehavior="blurAndSubmit"
-          style={styles.noteInput}
+          style={[styles.noteInput, rowCount > 1 && styles.multiRowNoteInput]}
         />
         <LimitCounter
           count={countCodePoints(field.value)}

@@ -2,6 +2,7 @@ import { createThemedStyles } from '../../../styles/theme';
 import { radius, size, spacing, typography } from '../../../styles/tokens';
 
 export const TEXT_INSET = 2 * spacing.md + size.iconMedium;
+const NOTE_PADDING = (size.minTouchTarget - typography.body.lineHeight) / 2;
 
 export const useStyles = createThemedStyles(({ colors }) => ({
   fittedScrollView: { flexGrow: 0 },
@@ -34,9 +35,11 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     marginTop: (size.minTouchTarget - size.iconMedium) / 2,
   },
   noteInput: {
-    paddingVertical: (size.minTouchTarget - typography.body.lineHeight) / 2,
+    paddingVertical: NOTE_PADDING,
     lineHeight: typography.body.lineHeight,
   },
+  // Scrolled text would show in the padding as a cut-off line.
+  multiRowNoteInput: { paddingVertical: 0, marginVertical: NOTE_PADDING },
   noteError: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   joinedTagFrame: {
     borderTopWidth: 0,

@@ -1,20 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../components/ConfirmDialog/ConfirmDialog';
-import { getEntryTitle } from '../../components/EntryRow/rowEntry';
-import type { Book, RecurringRule } from '../../domain/types';
 import { useDeleteRecurringRule } from '../../hooks/useDeleteRecurringRule';
+import { ConfirmDialog } from '../ConfirmDialog/ConfirmDialog';
 
 interface DeleteRuleDialogProps {
-  rule: RecurringRule;
-  book: Book;
+  ruleId: string;
   onDeleted: () => void;
   onCancel: () => void;
 }
 
 export function DeleteRuleDialog({
-  rule,
-  book,
+  ruleId,
   onDeleted,
   onCancel,
 }: DeleteRuleDialogProps): ReactElement {
@@ -22,15 +18,12 @@ export function DeleteRuleDialog({
   const deleteMutation = useDeleteRecurringRule();
   return (
     <ConfirmDialog
-      title={t('editor.deleteRule.title')}
-      message={t('editor.deleteRule.message', {
-        title: getEntryTitle(t, rule),
-        book: book.name,
-      })}
+      title={t('recurring.deleteTitle')}
+      message={t('recurring.deleteMessage')}
       confirmLabel={t('common.delete')}
       isBusy={deleteMutation.isPending}
       error={deleteMutation.error}
-      onConfirm={() => deleteMutation.mutate(rule.id, { onSuccess: onDeleted })}
+      onConfirm={() => deleteMutation.mutate(ruleId, { onSuccess: onDeleted })}
       onCancel={onCancel}
     />
   );
