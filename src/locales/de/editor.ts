@@ -31,6 +31,11 @@ export const editor = {
     title: 'Diesen Eintrag löschen?',
     message: '„{{title}}“, {{amount}} am {{date}}, wird aus {{book}} entfernt.',
   },
+  deleteRule: {
+    title: 'Diese Serie löschen?',
+    message:
+      '„{{title}}“ wird nicht mehr in {{book}} eingetragen. Bisherige Einträge bleiben erhalten.',
+  },
   amountErrors: {
     notPositive: 'Gib einen Betrag über null ein',
     tooLarge: 'Höchstens {{maxAmount}}',

@@ -32,6 +32,11 @@ export const editor = {
     message:
       '“{{title}}”, {{amount}} on {{date}}, will be removed from {{book}}.',
   },
+  deleteRule: {
+    title: 'Delete this recurring entry?',
+    message:
+      '“{{title}}” will no longer be added to {{book}}. Past entries stay.',
+  },
   amountErrors: {
     notPositive: 'Enter an amount above zero',
     tooLarge: 'Up to {{maxAmount}}',

@@ -31,6 +31,11 @@ export const editor = {
     title: '이 내역을 삭제할까요?',
     message: '{{date}} “{{title}}” {{amount}} 내역이 {{book}}에서 삭제돼요.',
   },
+  deleteRule: {
+    title: '이 반복 내역을 삭제할까요?',
+    message:
+      '“{{title}}” 내역이 더 이상 {{book}}에 추가되지 않아요. 지난 내역은 그대로 남아요.',
+  },
   amountErrors: {
     notPositive: '0보다 큰 금액을 입력해 주세요',
     tooLarge: '{{maxAmount}}까지 입력할 수 있어요',

@@ -2,7 +2,6 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { FormProvider, type FieldErrors } from 'react-hook-form';
 import { View } from 'react-native';
 import type { PanGesture } from 'react-native-gesture-handler';
-import { DeleteRuleDialog } from '../../components/DeleteRuleDialog/DeleteRuleDialog';
 import { applyAmountKey, type AmountKey } from '../../domain/amountExpression';
 import type { EditorTarget, EntryDraft } from '../../domain/entryDraft';
 import type { Book } from '../../domain/types';
@@ -10,6 +9,7 @@ import { useActiveField } from '../../hooks/useActiveField';
 import { usePlatform } from '../../hooks/useServiceContext';
 import { useShake } from '../../styles/animation';
 import { DeleteEntryDialog } from './DeleteEntryDialog';
+import { DeleteRuleDialog } from './DeleteRuleDialog';
 import { EditorFields, type TextFieldName } from './EditorFields/EditorFields';
 import { EditorFooter } from './EditorFooter';
 import { AmountPanel } from './EditorHeader/AmountPanel';
@@ -77,6 +77,7 @@ export function EntryForm({
   }
 
   const dialogProps = {
+    book,
     onDeleted: finishEditing,
     onCancel: () => setIsConfirmingDelete(false),
   };
@@ -121,10 +122,10 @@ export function EntryForm({
         )}
       </View>
       {isOpen && isConfirmingDelete && target.kind === 'entry' && (
-        <DeleteEntryDialog entry={target.entry} book={book} {...dialogProps} />
+        <DeleteEntryDialog entry={target.entry} {...dialogProps} />
       )}
       {isOpen && isConfirmingDelete && target.kind === 'recurringRule' && (
-        <DeleteRuleDialog ruleId={target.rule.id} {...dialogProps} />
+        <DeleteRuleDialog rule={target.rule} {...dialogProps} />
       )}
     </FormProvider>
   );

@@ -1,16 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '../../components/ConfirmDialog/ConfirmDialog';
+import { getEntryTitle } from '../../components/EntryRow/rowEntry';
+import type { Book, RecurringRule } from '../../domain/types';
 import { useDeleteRecurringRule } from '../../hooks/useDeleteRecurringRule';
-import { ConfirmDialog } from '../ConfirmDialog/ConfirmDialog';
 
 interface DeleteRuleDialogProps {
-  ruleId: string;
+  rule: RecurringRule;
+  book: Book;
   onDeleted: () => void;
   onCancel: () => void;
 }
 
 export function DeleteRuleDialog({
-  ruleId,
+  rule,
+  book,
   onDeleted,
   onCancel,
 }: DeleteRuleDialogProps): ReactElement {
@@ -18,12 +22,15 @@ export function DeleteRuleDialog({
   const deleteMutation = useDeleteRecurringRule();
   return (
     <ConfirmDialog
-      title={t('recurring.deleteTitle')}
-      message={t('recurring.deleteMessage')}
+      title={t('editor.deleteRule.title')}
+      message={t('editor.deleteRule.message', {
+        title: getEntryTitle(t, rule),
+        book: book.name,
+      })}
       confirmLabel={t('common.delete')}
       isBusy={deleteMutation.isPending}
       error={deleteMutation.error}
-      onConfirm={() => deleteMutation.mutate(ruleId, { onSuccess: onDeleted })}
+      onConfirm={() => deleteMutation.mutate(rule.id, { onSuccess: onDeleted })}
       onCancel={onCancel}
     />
   );
