@@ -1,9 +1,11 @@
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/test';
 
-async function scrollToEnd(page) {
-  await page.mouse.move(160, 400);
-  await page.mouse.wheel(0, 2000);
+/** Scrolls repeatedly, because each viewport change can reset the offset. */
+function keepScrolledToEnd(app) {
+  return app
+    .getButton(/^About/)
+    .evaluate(row => setInterval(() => row.scrollIntoView(), 50));
 }
 
 test('Settings and About', async ({ app, page }) => {
@@ -11,7 +13,7 @@ test('Settings and About', async ({ app, page }) => {
   await app.openTab('Settings');
   await captureScreen(page, 'settings');
 
-  await scrollToEnd(page);
+  await keepScrolledToEnd(app);
   await captureScreen(page, 'settings-scrolled');
 
   await app.openSetting('Appearance');
@@ -31,8 +33,7 @@ test('Settings and About', async ({ app, page }) => {
 test('Settings with the longest content', async ({ app, page }) => {
   await app.open({ dataSet: 'longest' });
   await app.openTab('Settings');
-  await app.getText('General').waitFor();
-  await scrollToEnd(page);
+  await keepScrolledToEnd(app);
   await captureScreen(page, 'settings-longest');
 });
 

@@ -5,27 +5,18 @@ import { IconCircle } from '../../components/IconCircle/IconCircle';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { RowGroup } from '../../components/RowGroup/RowGroup';
 import { toLocalDate } from '../../domain/dates';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatDay } from '../../hooks/useFormatDay';
 import { useSettings } from '../../hooks/useSettings';
-import { useToday } from '../../hooks/useToday';
-
-function useLastBackupLabel(): string {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatter();
-  const { lastBackupAt } = useSettings();
-  const today = useToday();
-  if (lastBackupAt === null) {
-    return t('settings.noBackup');
-  }
-  const date = toLocalDate(new Date(lastBackupAt));
-  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-  return formatDate(date, isCurrentYear ? 'monthDay' : 'monthDayYear');
-}
 
 export function DataSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const lastBackupLabel = useLastBackupLabel();
+  const formatDay = useFormatDay('monthDay');
+  const { lastBackupAt } = useSettings();
+  const lastBackupLabel =
+    lastBackupAt === null
+      ? t('settings.noBackup')
+      : formatDay(toLocalDate(new Date(lastBackupAt)));
   return (
     <RowGroup title={t('settings.data')}>
       <ListRow
