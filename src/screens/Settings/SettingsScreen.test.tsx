@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { buildBook, buildEntry, TEST_BOOK } from '../../../test/builders';
 import { createTestContext } from '../../../test/createTestContext';
 import { pressControl, renderApp } from '../../../test/renderApp';
@@ -21,9 +21,9 @@ async function renderWithSettings(settings) {
   await renderSettings({ context });
 }
 
-function findButton(title, value) {
-  const name = new RegExp(`^${title} ?${value}$`);
-  return screen.findByRole('button', { name });
+async function findRowValue(title, value) {
+  const row = await screen.findByRole('button', { name: title });
+  return within(row).findByText(value);
 }
 
 describe('Settings', () => {
@@ -64,7 +64,7 @@ describe('Settings', () => {
 
     await renderSettings({ context });
 
-    expect(await findButton('Budgets', '1 budget')).toBeOnTheScreen();
+    expect(await findRowValue('Budgets', '1 budget')).toBeOnTheScreen();
   });
 
   it.each([
@@ -74,19 +74,21 @@ describe('Settings', () => {
   ])('shows a last backup at %s as "%s"', async (lastBackupAt, value) => {
     await renderWithSettings({ lastBackupAt });
 
-    expect(await findButton('Backup', value)).toBeOnTheScreen();
+    expect(await findRowValue('Backup', value)).toBeOnTheScreen();
   });
 
   it('names the widget book', async () => {
     await renderWithSettings({ widgetBookId: TRIP_BOOK.id });
 
-    expect(await findButton('Widget book', 'Trip')).toBeOnTheScreen();
+    expect(await findRowValue('Widget book', 'Trip')).toBeOnTheScreen();
   });
 
   it('turns the tiles into rows under large text', async () => {
     await renderSettings({ fontScale: 2 });
 
-    expect(await findButton('Tag Manager', '0 tags')).toHaveStyle({
+    expect(
+      await screen.findByRole('button', { name: 'Tag Manager' }),
+    ).toHaveStyle({
       flexDirection: 'row',
     });
   });
@@ -97,12 +99,12 @@ describe('Appearance', () => {
     const context = await renderSettings();
     await pressControl(/^Appearance/);
     await pressControl('Dark', 'radio');
-    await findButton('Appearance', 'Dark');
+    await findRowValue('Appearance', 'Dark');
     screen.unmount();
 
     await renderSettings({ context });
 
-    expect(await findButton('Appearance', 'Dark')).toBeOnTheScreen();
+    expect(await findRowValue('Appearance', 'Dark')).toBeOnTheScreen();
   });
 
   it('reports a choice that could not be saved', async () => {
