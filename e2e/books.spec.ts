@@ -46,3 +46,17 @@ test('a USD book and a JPY book keep their own totals after a reload', async ({
   await books.switchBook('My book');
   await expect(home.getBalance()).toContainText('−$12.50');
 });
+
+test('a tap outside the long-press menu returns to the switcher', async ({
+  app,
+  page,
+}) => {
+  const books = new BooksPage(page);
+  await app.open({ dataSet: 'sample' });
+  await books.openSwitcher();
+  await books.openMenu('Seoul');
+
+  await page.mouse.click(40, 100);
+
+  await expect(app.getButton('New book')).toBeVisible();
+});

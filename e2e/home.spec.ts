@@ -103,3 +103,24 @@ test('the list scrolls to an entry that was just saved', async ({
 
   await expect(home.getRow('Bagel')).toBeInViewport({ ratio: 1 });
 });
+
+test('the list follows an entry that moved to another month', async ({
+  app,
+  page,
+}) => {
+  const home = new HomePage(page);
+  const editor = new EntryEditorPage(page);
+  await app.open({ dataSet: 'sample' });
+  await home.getRow('Ramen night').click();
+  await editor.getButton(/^Date, /).click();
+  await page
+    .getByRole('dialog', { name: 'Date' })
+    .getByLabel('Previous month')
+    .click();
+  await page.getByLabel(/^September 2, 2026/).click();
+
+  await editor.save();
+
+  await expect(app.getButton('September 2026')).toBeVisible();
+  await expect(home.getRow('Ramen night')).toBeInViewport({ ratio: 1 });
+});

@@ -37,8 +37,9 @@ export class HomePage {
       .click();
   }
 
+  /** Scrolls from a point on the header, which must not block the list. */
   async scrollList(distance) {
-    await this.page.mouse.move(160, 400);
+    await this.page.mouse.move(100, 190);
     await this.page.mouse.wheel(0, distance);
   }
 }

@@ -67,9 +67,10 @@ export function CollapsingHeader({
   return (
     <View style={styles.screen}>
       <Animated.View
-        style={[styles.headerLayer, styles.passThrough, backgroundStyle]}>
+        pointerEvents="box-none"
+        style={[styles.headerLayer, backgroundStyle]}>
         <GradientHeader hasWatermark={hasWatermark} style={styles.passThrough}>
-          <Animated.View style={[styles.passThrough, pinnedStyle]}>
+          <Animated.View pointerEvents="box-none" style={pinnedStyle}>
             {titleRow}
             <View
               style={[styles.contentClip, styles.passThrough]}
@@ -79,7 +80,7 @@ export function CollapsingHeader({
                   event.nativeEvent.layout.height || contentHeight,
                 )
               }>
-              <Animated.View style={[styles.passThrough, contentStyle]}>
+              <Animated.View pointerEvents="box-none" style={contentStyle}>
                 {content}
               </Animated.View>
             </View>

@@ -58,6 +58,7 @@ function MenuPanel({
         aria-modal
         aria-label={book.name}
         onAccessibilityEscape={onClose}
+        pointerEvents="box-none"
         style={[styles.menuLayer, fadeStyle]}>
         <View style={[styles.aboveCard, { height: Math.max(cardTop, 0) }]}>
           {opensUpwards && <MenuItems onAction={onAction} />}

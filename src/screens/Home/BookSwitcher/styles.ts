@@ -33,11 +33,7 @@ export const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
   },
   texts: { flex: 1 },
   name: { fontFamily: fontFamily.bold },
-  menuLayer: {
-    flex: 1,
-    paddingHorizontal: size.screenMargin,
-    pointerEvents: 'box-none',
-  },
+  menuLayer: { flex: 1, paddingHorizontal: size.screenMargin },
   aboveCard: {
     flexShrink: 1,
     justifyContent: 'flex-end',
