@@ -33,7 +33,7 @@ export const csvImport = {
   importedCount_one: '{{count, number}} Eintrag importiert',
   importedCount_other: '{{count, number}} Einträge importiert',
   importedHint:
-    'Um zurückzugehen, stelle in den Einstellungen den Sicherungspunkt von vor diesem Import wieder her.',
+    'Zum Rückgängigmachen stellst du in den Einstellungen den Sicherungspunkt vor dem Import wieder her.',
   showEntries: 'Einträge zeigen',
   skippedCount_one: '{{count, number}} Zeile wird übersprungen',
   skippedCount_other: '{{count, number}} Zeilen werden übersprungen',

@@ -33,7 +33,7 @@ export const csvImport = {
   importedCount_one: '{{count, number}} entry imported',
   importedCount_other: '{{count, number}} entries imported',
   importedHint:
-    'To go back, restore the snapshot from just before this import under Settings › Restore.',
+    'To undo it, restore the snapshot taken before this import in Settings.',
   showEntries: 'Show entries',
   skippedCount_one: '{{count, number}} row will be skipped',
   skippedCount_other: '{{count, number}} rows will be skipped',

@@ -9,6 +9,8 @@ import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { getSignedAmount } from '../../domain/money';
 import type { EntryType } from '../../domain/types';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useToday';
+import { formatRange } from '../../locales/formatRange';
 import { summarizeEntries } from '../../services/csv/summarizeEntries';
 import type { ImportTarget } from '../../services/csv/types';
 import { useScreenMetrics } from '../../styles/layout';
@@ -28,13 +30,12 @@ export function TargetTotals({
 }: TargetTotalsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDate } = useFormatter();
+  const formatter = useFormatter();
+  const today = useToday();
   const { width } = useScreenMetrics();
   const summary = useMemo(() => summarizeEntries(target.entries), [target]);
   const { currency } = target.book;
-  const dateRange = Array.from(new Set([summary.firstDate, summary.lastDate]))
-    .map(date => date && formatDate(date, 'monthDayYear'))
-    .join(' – ');
+  const { firstDate: startDate, lastDate: endDate } = summary;
 
   function renderTotal(type: EntryType): ReactElement {
     return (
@@ -75,7 +76,9 @@ export function TargetTotals({
             </AppText>
           )}
           <AppText variant="footnote" color="onSurfaceVariant">
-            {dateRange}
+            {startDate &&
+              endDate &&
+              formatRange(formatter, { startDate, endDate }, today)}
           </AppText>
         </View>
         {renderTotal('expense')}

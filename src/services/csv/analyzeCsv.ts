@@ -3,7 +3,7 @@ import { processInBatches } from '../batches';
 import { createColumnLayout } from './columnLayout';
 import { findMissingRole } from './columnRoles';
 import { guessColumnRoles } from './guessColumnRoles';
-import { buildImportPlan } from './importPlan';
+import { buildImportPlan, type ConvertedRows } from './importPlan';
 import { MAX_BOOK_COUNT } from './limits';
 import {
   createCurrencyResolver,
@@ -12,8 +12,8 @@ import {
 import { listDateQuestions } from './questions/dateOrder';
 import { listSeparatorQuestions } from './questions/decimalSeparator';
 import { listTypeQuestions } from './questions/entryType';
-import { readRecords } from './readRecords';
-import { createRecordConverter } from './recordConverter';
+import { readRecords, type ParsedRecords } from './readRecords';
+import { createRecordConverter, type RecordConverter } from './recordConverter';
 import type {
   Answers,
   CsvAnalysis,
@@ -52,11 +52,8 @@ export async function analyzeCsv(
     return { status: 'tooManyBooks', questions: [] };
   }
   const resolveCurrency = createCurrencyResolver(options);
-  const { records, skippedRows } = await readRecords(
-    table,
-    layout,
-    options.disabledSkipReasons,
-  );
+  const parsed = await readRecords(table, layout, options.disabledSkipReasons);
+  const { records } = parsed;
   const questions = [
     ...listDateQuestions(records, options.answers),
     ...listCurrencyQuestions(records, resolveCurrency),
@@ -73,8 +70,25 @@ export async function analyzeCsv(
 
   const answers = collectAnswers(questions);
   const convertRecord = createRecordConverter(layout, answers, resolveCurrency);
+  const converted = await convertRecords(parsed, convertRecord);
+  const plan = await buildImportPlan(reader, converted, options);
+  return { status: 'ready', plan, questions };
+}
+
+function collectAnswers(questions: Question[]): Answers {
+  return questions.reduce<Answers>(
+    (answers, { key, answer }) => Object.assign(answers, { [key]: answer }),
+    {},
+  );
+}
+
+async function convertRecords(
+  parsed: ParsedRecords,
+  convertRecord: RecordConverter,
+): Promise<ConvertedRows> {
+  const skippedRows = [...parsed.skippedRows];
   const entries: PlannedEntry[] = [];
-  await processInBatches(records, batch => {
+  await processInBatches(parsed.records, batch => {
     for (const record of batch) {
       const result = convertRecord(record);
       if (typeof result === 'string') {
@@ -84,13 +98,5 @@ export async function analyzeCsv(
       }
     }
   });
-  const plan = await buildImportPlan(reader, { entries, skippedRows }, options);
-  return { status: 'ready', plan, questions };
-}
-
-function collectAnswers(questions: Question[]): Answers {
-  return questions.reduce<Answers>(
-    (answers, { key, answer }) => Object.assign(answers, { [key]: answer }),
-    {},
-  );
+  return { entries, skippedRows };
 }

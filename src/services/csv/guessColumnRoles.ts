@@ -39,7 +39,9 @@ export function guessColumnRoles(columns: CsvColumn[]): ColumnRole[] {
   );
   for (const role of NAMED_ROLES) {
     const indexes = COLUMN_NAMES[role]
-      .flatMap(name => [...keywords.keys()].filter(i => keywords[i] === name))
+      .flatMap(name =>
+        [...keywords.keys()].filter(index => keywords[index] === name),
+      )
       .filter(index => roles[index] === 'ignore')
       .filter(index => canHoldRole(columns[index].sampleValues, role));
     const maxCount = REPEATABLE_ROLES.includes(role) ? indexes.length : 1;

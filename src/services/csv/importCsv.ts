@@ -1,11 +1,11 @@
 import { upsertBook } from '../../database/books';
 import type { Database } from '../../database/database';
-import { upsertEntries, type EntryInput } from '../../database/entries';
+import { upsertEntries } from '../../database/entries';
 import { createId } from '../../domain/ids';
 import type { ProgressListener } from '../../domain/types';
 import { createProgressCounter } from '../backup/progress';
 import { processInBatches } from '../batches';
-import type { ImportPlan, PlannedEntry } from './types';
+import type { ImportPlan } from './types';
 
 /** Writes the new books and the entries of `plan` in one transaction. */
 export function importCsv(
@@ -20,26 +20,15 @@ export function importCsv(
         await upsertBook(transaction, book);
       }
       await processInBatches(entries, async batch => {
-        const inputs = batch.map(entry => toEntryInput(entry, book.id));
+        const inputs = batch.map(entry => ({
+          ...entry,
+          id: createId(),
+          bookId: book.id,
+          isRecurring: false,
+        }));
         await upsertEntries(transaction, inputs);
         countProgress(batch.length);
       });
     }
   });
-}
-
-function toEntryInput(
-  { type, amountMinor, date, note, tagNames }: PlannedEntry,
-  bookId: string,
-): EntryInput {
-  return {
-    id: createId(),
-    bookId,
-    type,
-    amountMinor,
-    date,
-    note,
-    tagNames,
-    isRecurring: false,
-  };
 }

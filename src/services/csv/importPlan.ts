@@ -13,12 +13,17 @@ import type {
   SkippedRow,
 } from './types';
 
+export interface ConvertedRows {
+  entries: PlannedEntry[];
+  skippedRows: SkippedRow[];
+}
+
 const MIN_SUMMED_ENTRY_COUNT = 2;
 
 /** Assigns the converted entries to books and skips those already stored. */
 export async function buildImportPlan(
   reader: SqlReader,
-  converted: { entries: PlannedEntry[]; skippedRows: SkippedRow[] },
+  converted: ConvertedRows,
   options: ImportOptions,
 ): Promise<ImportPlan> {
   const skippedRows = [...converted.skippedRows];

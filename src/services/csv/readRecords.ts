@@ -3,12 +3,17 @@ import { getCells, type ColumnLayout } from './columnLayout';
 import { createRecordParser, type CsvRecord } from './recordParser';
 import type { CsvRow, CsvTable, OptionalSkipReason, SkippedRow } from './types';
 
+export interface ParsedRecords {
+  records: CsvRecord[];
+  skippedRows: SkippedRow[];
+}
+
 /** Parses the rows as far as is possible without any answer from the user. */
 export async function readRecords(
   table: CsvTable,
   layout: ColumnLayout,
   disabledSkipReasons: OptionalSkipReason[],
-): Promise<{ records: CsvRecord[]; skippedRows: SkippedRow[] }> {
+): Promise<ParsedRecords> {
   const parseRecord = createRecordParser(layout, disabledSkipReasons);
   const records: CsvRecord[] = [];
   const skippedRows = [...table.skippedRows];

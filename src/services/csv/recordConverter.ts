@@ -9,6 +9,8 @@ import type { CsvRecord } from './recordParser';
 import { createTextReader } from './textReader';
 import type { Answers, PlannedEntry, SkipReason } from './types';
 
+export type RecordConverter = (record: CsvRecord) => PlannedEntry | SkipReason;
+
 /**
  * `answers` must include the answer to every question of the file. An absent
  * date order or separator therefore means that each choice reads the same.
@@ -17,7 +19,7 @@ export function createRecordConverter(
   layout: ColumnLayout,
   answers: Answers,
   resolveCurrency: CurrencyResolver,
-): (record: CsvRecord) => PlannedEntry | SkipReason {
+): RecordConverter {
   const { dateOrder = 'dmy', decimalSeparator = 'point' } = answers;
   const readTexts = createTextReader(layout);
   return record => {
