@@ -1,7 +1,7 @@
 import type { BackupRows } from '../domain/backup';
 import type { SqlReader } from './database';
 
-export type BackupArrayName = keyof BackupRows;
+type BackupArrayName = keyof BackupRows;
 
 interface BackupQuery {
   /** The table whose row keys divide the array into batches. */

@@ -39,7 +39,7 @@ export async function clearLedgerTables(
 
 /**
  * Returns the loads that write `rows` into empty tables, parents first. A row's
- * key is its position in its array, which keeps the order and saves a look-up
+ * key is its array index plus 1, which keeps the order and saves a SQL look-up
  * per reference.
  */
 export function createTableLoads(rows: BackupRows): TableLoad[] {

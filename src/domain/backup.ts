@@ -12,25 +12,25 @@ interface RowTimestamps {
   updatedAt: Timestamp;
 }
 
-export type BackupEntry = Omit<Entry, 'tagNames'>;
+type BackupEntry = Omit<Entry, 'tagNames'>;
 
-export interface BackupTag {
+interface BackupTag {
   id: string;
   name: string;
   createdAt: Timestamp;
 }
 
-export interface BackupEntryTag {
+interface BackupEntryTag {
   entryId: string;
   tagId: string;
 }
 
-export interface BackupBudget extends Omit<Budget, 'tagName'>, RowTimestamps {
+interface BackupBudget extends Omit<Budget, 'tagName'>, RowTimestamps {
   /** Null for a budget on the whole book. */
   tagId: string | null;
 }
 
-export interface BackupRecurringRule
+interface BackupRecurringRule
   extends Omit<RecurringRule, 'tagNames'>, RowTimestamps {
   tagIds: string[];
 }

@@ -15,7 +15,7 @@ export type StoredBackupSource =
   | ({ kind: 'remote' } & RemoteBackup)
   | ({ kind: 'automatic' } & AutomaticBackup);
 
-export type BackupSource = { kind: 'picker' } | StoredBackupSource;
+type BackupSource = { kind: 'picker' } | StoredBackupSource;
 
 export interface LoadedBackup {
   backup: BackupFile;

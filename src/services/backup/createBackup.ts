@@ -7,7 +7,7 @@ import { createExportPath, runInTemporaryDirectory } from '../exportFiles';
 import type { ServiceContext } from '../types';
 import { writeBackupJson } from './writeBackupJson';
 
-export interface BackupArchive {
+interface BackupArchive {
   path: string;
   fileName: string;
   createdAt: Timestamp;

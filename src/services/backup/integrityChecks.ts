@@ -3,7 +3,7 @@ import { MAX_TAGS_PER_ENTRY } from '../../domain/tags';
 import { InvalidBackupError } from './errors';
 
 /** One check per array. Each throws `InvalidBackupError` for a bad row. */
-export type IntegrityChecks = {
+type IntegrityChecks = {
   [Name in keyof BackupRows]: (row: BackupRows[Name][number]) => void;
 };
 
