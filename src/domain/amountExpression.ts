@@ -22,7 +22,7 @@ export interface AmountExpression {
 
 export type AmountError = 'notPositive' | 'tooLarge' | 'divisionByZero';
 
-export interface AmountResult {
+interface AmountResult {
   /** Zero when `error` is set. */
   amountMinor: number;
   error: AmountError | null;

@@ -8,7 +8,7 @@ import {
 
 export type TagTextError = TagNameError | { reason: 'tooMany' };
 
-export interface TagTextResult {
+interface TagTextResult {
   tagNames: string[];
   /** When set, `tagNames` must not be stored. */
   error: TagTextError | null;

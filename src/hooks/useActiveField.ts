@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
-export interface ActiveFieldState<FieldName> {
+interface ActiveFieldState<FieldName> {
   /** Null while the amount keypad is shown instead of the system keyboard. */
   activeField: FieldName | null;
   /** Call this when a text field gains focus. */
