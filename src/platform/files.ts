@@ -57,4 +57,9 @@ export interface FileDialogs {
   /** Resolves with null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
   shareFile(path: string, mimeType: string): Promise<ShareResult>;
+  /**
+   * Keeps the system's dialogs off the lock screen. While suspended, a share is
+   * cancelled, and a pick waits to reopen its picker.
+   */
+  setSuspended?(isSuspended: boolean): void;
 }
