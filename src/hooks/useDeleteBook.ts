@@ -1,14 +1,19 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { deleteBook } from '../database/books';
 import { runWithAutomaticBackup } from '../services/backup/automaticBackups';
+import {
+  useProgressMutation,
+  type ProgressMutation,
+} from './useProgressMutation';
 import { useServiceContext } from './useServiceContext';
 
-export function useDeleteBook(): UseMutationResult<void, Error, string> {
+export function useDeleteBook(): ProgressMutation<void, string> {
   const context = useServiceContext();
-  return useMutation({
-    mutationFn: bookId =>
-      runWithAutomaticBackup(context, 'bookDelete', () =>
-        deleteBook(context.database, bookId),
-      ),
-  });
+  return useProgressMutation((onProgress, bookId) =>
+    runWithAutomaticBackup(
+      context,
+      'bookDelete',
+      () => deleteBook(context.database, bookId),
+      { onProgress },
+    ),
+  );
 }

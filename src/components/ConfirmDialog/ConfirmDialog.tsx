@@ -26,6 +26,8 @@ interface ConfirmDialogProps {
   illustration?: ReactNode;
   /** While true, the dialog cannot be cancelled. */
   isBusy?: boolean;
+  /** Shown in the confirm button while `isBusy`, such as "42%". */
+  busyLabel?: string;
   /** The error of the confirmed write. */
   error?: Error | null;
 }
@@ -56,6 +58,7 @@ function DialogPanel({
     <IconCircle icon="trash-can-outline" tint="red" diameter={56} />
   ),
   isBusy,
+  busyLabel,
   error = null,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
@@ -97,6 +100,7 @@ function DialogPanel({
             label={confirmLabel}
             variant={confirmVariant}
             isBusy={isBusy}
+            busyLabel={busyLabel}
             onPress={onConfirm}
             style={styles.button}
           />

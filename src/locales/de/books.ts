@@ -39,12 +39,6 @@ export const books = {
     emptyTitle: 'Keine passende Währung',
     emptyHint: 'Versuch es mit dem Kürzel, zum Beispiel EUR.',
   },
-  discard: {
-    title: 'Änderungen verwerfen?',
-    message: 'Deine Änderungen an diesem Buch sind nicht gespeichert.',
-    confirm: 'Verwerfen',
-    cancel: 'Weiter bearbeiten',
-  },
   deletion: {
     title: '„{{name}}“ löschen?',
     lastBook: 'Du brauchst mindestens ein Buch',

@@ -40,6 +40,12 @@ export const common = {
     freelance: 'honorar',
     gifts: 'geschenke',
   },
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Deine Änderungen sind noch nicht gespeichert.',
+    confirm: 'Verwerfen',
+    cancel: 'Weiter bearbeiten',
+  },
   tagErrors: {
     empty: 'Gib einen Namen ein',
     tooLong: 'Höchstens {{maxLength}} Zeichen pro Hashtag',

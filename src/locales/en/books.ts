@@ -40,12 +40,6 @@ export const books = {
     emptyTitle: 'No matching currency',
     emptyHint: 'Try its three-letter code, such as EUR.',
   },
-  discard: {
-    title: 'Discard changes?',
-    message: 'Your changes to this book have not been saved.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
-  },
   deletion: {
     title: 'Delete “{{name}}”?',
     lastBook: 'You need at least one book',

@@ -40,6 +40,12 @@ export const common = {
     freelance: 'freelance',
     gifts: 'gifts',
   },
+  discard: {
+    title: 'Discard changes?',
+    message: 'Your changes have not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   tagErrors: {
     empty: 'Enter a tag name',
     tooLong: 'Up to {{maxLength}} characters per tag',

@@ -39,12 +39,6 @@ export const books = {
     emptyTitle: '일치하는 통화가 없어요',
     emptyHint: 'EUR처럼 세 글자 코드로 검색해 보세요.',
   },
-  discard: {
-    title: '변경 내용을 버릴까요?',
-    message: '이 가계부의 변경 내용이 아직 저장되지 않았어요.',
-    confirm: '버리기',
-    cancel: '계속 수정',
-  },
   deletion: {
     title: '“{{name}}” 가계부를 삭제할까요?',
     lastBook: '가계부가 하나는 있어야 해요',

@@ -38,6 +38,12 @@ export const common = {
     freelance: '부수입',
     gifts: '선물',
   },
+  discard: {
+    title: '변경 사항을 버릴까요?',
+    message: '변경 사항이 아직 저장되지 않았어요.',
+    confirm: '버리기',
+    cancel: '계속 수정',
+  },
   tagErrors: {
     empty: '태그 이름을 입력하세요',
     tooLong: '태그는 최대 {{maxLength}}자예요',

@@ -47,8 +47,9 @@ export function DeleteBookDialog({
       message={`${describeDeletedRows(t, usage)} ${t('books.deletion.snapshot')}`}
       confirmLabel={t('common.delete')}
       isBusy={deleteBook.isPending}
+      busyLabel={deleteBook.progressLabel}
       error={deleteBook.error}
-      onConfirm={() => deleteBook.mutate(book.id, { onSuccess: onDeleted })}
+      onConfirm={() => deleteBook.mutate(book.id, onDeleted)}
       onCancel={onCancel}
     />
   );

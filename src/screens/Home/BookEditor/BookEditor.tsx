@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet/BottomSheet';
 import { Button } from '../../../components/Button/Button';
-import { ConfirmDialog } from '../../../components/ConfirmDialog/ConfirmDialog';
+import { DiscardChangesDialog } from '../../../components/ConfirmDialog/DiscardChangesDialog';
 import { WriteErrorBanner } from '../../../components/WriteErrorBanner/WriteErrorBanner';
 import { canDeleteBook, normalizeBookName } from '../../../domain/books';
 import type { Book } from '../../../domain/types';
@@ -74,12 +74,8 @@ export function BookEditor({
         <BookFields control={control} />
       </BottomSheet>
       {dialog === 'discard' && (
-        <ConfirmDialog
-          title={t('books.discard.title')}
-          message={t('books.discard.message')}
-          confirmLabel={t('books.discard.confirm')}
-          cancelLabel={t('books.discard.cancel')}
-          onConfirm={onClose}
+        <DiscardChangesDialog
+          onDiscard={onClose}
           onCancel={() => setDialog(null)}
         />
       )}
