@@ -1,14 +1,15 @@
 import type { DateRange, EntryType, LocalDate } from '../domain/types';
 import { BOOK_KEY_SQL } from './books';
 import type { SqlReader } from './database';
+import { TAG_NAMES_SQL } from './entryRows';
 
-/** An entry's row key and CSV fields. `hashtags` is like "#food #lunch". */
+/** An entry's row key and CSV fields. */
 export type EntryTuple = [
   rowKey: number,
   date: LocalDate,
   type: EntryType,
   amountMinor: number,
-  hashtags: string,
+  tagNamesByOrder: Record<number, string>,
   note: string,
 ];
 
@@ -42,16 +43,14 @@ export async function readEntryPages(
   let lastDate = range.startDate;
   for (;;) {
     const [{ pageJson }] = await reader.selectRows<{ pageJson: string }>(
-      `SELECT json_group_array(json_array(id, date, type, amount_minor, ifnull((
-         SELECT group_concat('#' || tag.name, ' ' ORDER BY entry_tag.sort_order)
-         FROM entry_tag JOIN tag ON tag.id = entry_tag.tag_id
-         WHERE entry_tag.entry_id = page.id
-       ), ''), note)) AS pageJson
+      `SELECT json_group_array(
+         json_array(id, date, type, amount_minor, json(${TAG_NAMES_SQL}), note)
+       ) AS pageJson
        FROM (
          SELECT id, date, type, amount_minor, note FROM entry
          WHERE book_id = ${BOOK_KEY_SQL} AND (date, id) > (?, ?) AND date <= ?
          ORDER BY date, id LIMIT ?
-       ) AS page`,
+       ) AS entry`,
       [bookId, lastDate, lastRowKey, range.endDate, pageSize],
     );
     const page: EntryTuple[] = JSON.parse(pageJson);

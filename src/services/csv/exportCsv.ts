@@ -6,6 +6,7 @@ import {
   type EntryTuple,
 } from '../../database/csvEntries';
 import { toDecimalString } from '../../domain/money';
+import { formatTag } from '../../domain/tags';
 import type { Book, DateRange, ProgressListener } from '../../domain/types';
 import { createProgressCounter } from '../backup/progress';
 import { BATCH_SIZE, yieldToEventLoop } from '../batches';
@@ -55,15 +56,17 @@ export function exportCsv(
 }
 
 function formatLines(book: Book, entries: EntryTuple[]): string {
-  const rows = entries.map(([, date, type, amountMinor, hashtags, note]) => [
-    date,
-    book.name,
-    type,
-    toDecimalString(amountMinor, book.currency),
-    book.currency,
-    hashtags,
-    note,
-  ]);
+  const rows = entries.map(
+    ([, date, type, amountMinor, tagNamesByOrder, note]) => [
+      date,
+      book.name,
+      type,
+      toDecimalString(amountMinor, book.currency),
+      book.currency,
+      Object.values(tagNamesByOrder).map(formatTag).join(' '),
+      note,
+    ],
+  );
   const lines = Papa.unparse(rows, {
     newline: LINE_END,
     escapeFormulae: FORMULA_PATTERN,
