@@ -55,11 +55,23 @@ function getSignPrefix(value: number): string {
   return value > 0 ? '+' : MINUS_SIGN;
 }
 
+/**
+ * Returns a locale with Latin digits, to match the keypad. Hermes on iOS ignores
+ * the `nu` extension, so a locale with other digits falls back to `language`.
+ */
+function selectNumberLocale(languageTag: string, language: Language): string {
+  const latinTag = `${languageTag}-u-nu-latn`;
+  return new Intl.NumberFormat(latinTag).format(1) === '1'
+    ? latinTag
+    : language;
+}
+
 export function createNumberFormatter(
   languageTag: string,
   language: Language,
   tooLargeText: string,
 ): NumberFormatter {
+  const numberLocale = selectNumberLocale(languageTag, language);
   const formatCache = new Map<string, Intl.NumberFormat>();
 
   function formatValue(
@@ -70,8 +82,7 @@ export function createNumberFormatter(
     const cacheKey = `${options.style} ${options.currency} ${fractionDigits}`;
     let numberFormat = formatCache.get(cacheKey);
     if (!numberFormat) {
-      // Latin digits in every locale, to match the keypad.
-      numberFormat = new Intl.NumberFormat(`${languageTag}-u-nu-latn`, {
+      numberFormat = new Intl.NumberFormat(numberLocale, {
         ...options,
         minimumFractionDigits: fractionDigits,
         maximumFractionDigits: fractionDigits,
