@@ -13,6 +13,7 @@ export interface NamedFile {
 /** Tests and the preview replace the two handlers to act as the user. */
 export interface FakeFileDialogs extends FileDialogs {
   sharedFiles: NamedFile[];
+  isSuspended: boolean;
   onPick(): Promise<NamedFile | null>;
   onShare(file: NamedFile): Promise<ShareResult>;
 }
@@ -20,6 +21,10 @@ export interface FakeFileDialogs extends FileDialogs {
 export function createFakeFileDialogs(fileSystem: FileSystem): FakeFileDialogs {
   const dialogs: FakeFileDialogs = {
     sharedFiles: [],
+    isSuspended: false,
+    setSuspended(isSuspended) {
+      dialogs.isSuspended = isSuspended;
+    },
     onPick: async () => null,
     async onShare(file) {
       dialogs.sharedFiles.push(file);
