@@ -24,6 +24,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'bench', testMatch: '*.bench.ts', timeout: 600_000, workers: 1 },
     {
       name: 'screenshots',
       testMatch: '*.screenshots.ts',

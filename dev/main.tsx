@@ -39,8 +39,8 @@ async function startPreview(): Promise<void> {
   );
   const platform = await createPreviewPlatform({
     storageName: dataSetName ?? 'default',
-    // Copying the large file on each commit would distort screen timings.
-    isDatabasePersistent: dataSetName !== 'large',
+    // Copying the file on each commit would distort the screen benchmarks.
+    isDatabasePersistent: dataSetName !== 'small' && dataSetName !== 'large',
     now: new Date(query.get('now') ?? Date.now()),
   });
   if (dataSetName) {

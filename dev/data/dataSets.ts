@@ -19,6 +19,8 @@ export const DATA_SETS = {
     await insertLedger(database, ledger);
     await insertPlan(database, buildLongestPlan(ledger, today));
   },
+  small: (database, today) =>
+    insertLedger(database, generateLedger(1_000, today)),
   large: (database, today) =>
     insertLedger(database, generateLedger(100_000, today)),
 } satisfies Record<string, InsertDataSet>;
