@@ -17,6 +17,7 @@ export type EditorTarget =
   | {
       kind: 'newEntry';
       bookId: string;
+      type?: EntryType;
       date?: LocalDate;
       frequency?: Frequency;
     }
@@ -80,7 +81,7 @@ export function createDraft(
   if (target.kind === 'newEntry') {
     return {
       id: createId(),
-      type: 'expense',
+      type: target.type ?? 'expense',
       amount: EMPTY_EXPRESSION,
       date: null,
       frequency: target.frequency ?? null,
