@@ -98,6 +98,7 @@ function CurrencyList({
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        defaultValue={searchText}
         onChangeText={changeSearchText}
         fieldStyle={[styles.margins, styles.searchField]}
       />

@@ -1,4 +1,10 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   View,
@@ -64,9 +70,17 @@ export function TagInput({
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
   const [commitError, setCommitError] = useState<TagTextError | null>(null);
+  const [commitCount, setCommitCount] = useState(0);
   const message = commitError
     ? getTagTextErrorMessage(t, commitError)
     : errorMessage;
+
+  // Inside `onChangeText`, `clear()` sends a stale event count and is ignored.
+  useLayoutEffect(() => {
+    if (commitCount > 0) {
+      inputRef.current?.clear();
+    }
+  }, [commitCount]);
 
   /** Returns false, and leaves the field as it is, for invalid `tagText`. */
   function commitText(tagText: string): boolean {
@@ -75,7 +89,7 @@ export function TagInput({
     if (result.error) {
       return false;
     }
-    inputRef.current?.clear();
+    setCommitCount(count => count + 1);
     onChangeText('');
     onChangeTagNames(result.tagNames);
     return true;

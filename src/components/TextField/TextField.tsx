@@ -9,10 +9,11 @@ import {
 import { useTheme } from '../../styles/theme';
 import { Icon, type IconName } from '../Icon/Icon';
 import { useStyles } from './styles';
+import { useStableDefaultValue } from './useStableDefaultValue';
 
 /**
  * `value` and `maxLength` are omitted because both break Korean and Japanese
- * composition on iOS. Pass `defaultValue` and validate on commit.
+ * composition on iOS. Pass the current text as `defaultValue`.
  */
 export interface AppTextInputProps extends Omit<
   TextInputProps,
@@ -32,12 +33,11 @@ export function AppTextInput({
 }: AppTextInputProps): ReactElement {
   const { colors, scheme } = useTheme();
   const styles = useStyles();
-  // React Native rewrites the native text whenever `defaultValue` changes.
-  const [initialValue] = useState(defaultValue);
+  const stableDefaultValue = useStableDefaultValue(defaultValue);
   return (
     <TextInput
       aria-label={label}
-      defaultValue={initialValue}
+      defaultValue={stableDefaultValue}
       keyboardAppearance={scheme}
       placeholderTextColor={colors.onSurfaceVariant}
       cursorColor={colors.accent}
