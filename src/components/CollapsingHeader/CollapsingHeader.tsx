@@ -14,6 +14,7 @@ import {
   useHeaderTopPadding,
 } from '../GradientHeader/GradientHeader';
 import { styles } from './styles';
+import { TitleCrossfade } from './TitleCrossfade';
 
 export interface HeaderScrollProps {
   /** For a Reanimated scroll view. */
@@ -26,6 +27,8 @@ export interface HeaderScrollProps {
 interface CollapsingHeaderProps {
   /** Stays visible. Its height is the minimum touch target's. */
   titleRow: ReactNode;
+  /** Replaces `titleRow` as the header collapses. */
+  collapsedTitle?: string;
   /** Scrolls away. It includes its own gap below `titleRow`. */
   content: ReactNode;
   /** Used until `content` has been measured. */
@@ -38,6 +41,7 @@ interface CollapsingHeaderProps {
 /** A screen whose header collapses to its title row, by transforms only. */
 export function CollapsingHeader({
   titleRow,
+  collapsedTitle,
   content,
   estimatedContentHeight,
   hasWatermark,
@@ -53,6 +57,9 @@ export function CollapsingHeader({
   const collapseOffset = useDerivedValue(() =>
     clamp(scrollOffset.value, 0, contentHeight),
   );
+  const collapseProgress = useDerivedValue(
+    () => collapseOffset.value / contentHeight,
+  );
   const backgroundStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: -collapseOffset.value }],
   }));
@@ -60,7 +67,7 @@ export function CollapsingHeader({
     transform: [{ translateY: collapseOffset.value }],
   }));
   const contentStyle = useAnimatedStyle(() => ({
-    opacity: 1 - (collapseOffset.value / contentHeight) ** 2,
+    opacity: 1 - collapseProgress.value ** 2,
     transform: [{ translateY: -collapseOffset.value }],
   }));
 
@@ -71,7 +78,15 @@ export function CollapsingHeader({
         style={[styles.headerLayer, backgroundStyle]}>
         <GradientHeader hasWatermark={hasWatermark} style={styles.passThrough}>
           <Animated.View pointerEvents="box-none" style={pinnedStyle}>
-            {titleRow}
+            {collapsedTitle === undefined ? (
+              titleRow
+            ) : (
+              <TitleCrossfade
+                title={collapsedTitle}
+                progress={collapseProgress}>
+                {titleRow}
+              </TitleCrossfade>
+            )}
             <View
               style={[styles.contentClip, styles.passThrough]}
               // A hidden screen can report a height of 0.
