@@ -1,11 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { countMatchesByTag } from '../database/tagInsights';
-import { EMPTY_CRITERIA } from '../domain/search';
-import type { TagCount } from '../domain/tagInsights';
+import {
+  getBookTagCounts,
+  type BookTagCounts,
+} from '../database/bookTagCounts';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
-export function useBookTagCounts(bookId: string): UseQueryResult<TagCount[]> {
+export function useBookTagCounts(
+  bookId: string,
+): UseQueryResult<BookTagCounts> {
   return useDatabaseQuery(['bookTagCounts', bookId], database =>
-    countMatchesByTag(database, { ...EMPTY_CRITERIA, bookId }),
+    getBookTagCounts(database, bookId),
   );
 }

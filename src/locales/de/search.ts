@@ -25,6 +25,7 @@ export const search = {
   type: 'Art',
   anyType: 'Jede Art',
   mostUsedTags: 'Häufigste Hashtags',
+  since: 'seit {{date}}',
   recentSearches: 'Letzte Suchen',
   emptyBookTitle: 'Noch nichts zu durchsuchen',
   emptyBookHint:

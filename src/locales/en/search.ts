@@ -25,6 +25,7 @@ export const search = {
   type: 'Type',
   anyType: 'Any type',
   mostUsedTags: 'Most used tags',
+  since: 'since {{date}}',
   recentSearches: 'Recent searches',
   emptyBookTitle: 'Nothing to search yet',
   emptyBookHint:

@@ -1,7 +1,7 @@
 export const search = {
   placeholder: '#태그 또는 메모 검색',
   addTagOrText: '태그 또는 메모',
-  addMore: '더 입력',
+  addMore: '추가 입력',
   addTag: '{{tag}} 추가',
   clearSearch: '검색 지우기',
   tooLong: '검색어는 {{maxLength}}자까지 입력할 수 있어요',
@@ -25,6 +25,7 @@ export const search = {
   type: '유형',
   anyType: '모든 유형',
   mostUsedTags: '자주 쓰는 태그',
+  since: '{{date}}부터',
   recentSearches: '최근 검색',
   emptyBookTitle: '아직 검색할 내역이 없어요',
   emptyBookHint: '이 가계부에 내역을 추가하면 태그나 메모로 찾을 수 있어요.',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card/Card';
 import { Chip } from '../../components/Chip/Chip';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
+import type { BookTagCounts } from '../../database/bookTagCounts';
 import { getTagFilter } from '../../domain/searchFilter';
 import type { TagCount } from '../../domain/tagInsights';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -17,11 +18,10 @@ const MAX_TAG_COUNT = 12;
 /** The untagged entries, when there are any, are always the last chip. */
 export function MostUsedTags({
   tagCounts,
-}: {
-  tagCounts: TagCount[];
-}): ReactElement {
+  startDate,
+}: BookTagCounts): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
+  const { formatDate, formatNumber } = useFormatter();
   const dispatch = useAppDispatch();
   const visibleCounts = [
     ...tagCounts.filter(row => row.tagName !== null).slice(0, MAX_TAG_COUNT),
@@ -45,7 +45,14 @@ export function MostUsedTags({
 
   return (
     <>
-      <SectionHeader title={t('search.mostUsedTags')} />
+      <SectionHeader
+        title={t('search.mostUsedTags')}
+        detail={
+          startDate
+            ? t('search.since', { date: formatDate(startDate, 'monthDayYear') })
+            : undefined
+        }
+      />
       <Card style={styles.tagCard}>{visibleCounts.map(renderChip)}</Card>
     </>
   );

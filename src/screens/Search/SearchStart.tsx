@@ -15,16 +15,16 @@ import { RecentSearches } from './RecentSearches';
 export function SearchStart(): ReactElement {
   const { t } = useTranslation();
   const openNewEntry = useOpenNewEntry();
-  const tagCounts = useBookTagCounts(useCurrentBook().id);
+  const { data, isError, refetch } = useBookTagCounts(useCurrentBook().id);
 
   function renderContent(): ReactElement {
-    if (tagCounts.isError) {
-      return <LoadErrorState onRetry={tagCounts.refetch} />;
+    if (isError) {
+      return <LoadErrorState onRetry={refetch} />;
     }
-    if (!tagCounts.data) {
+    if (!data) {
       return <SkeletonList rowCount={3} />;
     }
-    if (tagCounts.data.length === 0) {
+    if (data.tagCounts.length === 0) {
       return (
         <EmptyState
           illustration={<IconIllustration icon="magnify" tint="violet" />}
@@ -40,7 +40,7 @@ export function SearchStart(): ReactElement {
     }
     return (
       <>
-        <MostUsedTags tagCounts={tagCounts.data} />
+        <MostUsedTags {...data} />
         <RecentSearches />
       </>
     );
