@@ -4,13 +4,15 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import { findExceededBudgets } from '../../database/budgets';
+import { saveEntry } from '../../database/entries';
 import { toLocalDate } from '../../domain/dates';
 import { getDefaultDate, type EditorTarget } from '../../domain/entryDraft';
 import type { Book } from '../../domain/types';
-import { useSaveEntry } from '../../hooks/useSaveEntry';
-import { useSaveRecurringRule } from '../../hooks/useSaveRecurringRule';
-import { useSaveRepeatingEntry } from '../../hooks/useSaveRepeatingEntry';
 import { useServiceContext } from '../../hooks/useServiceContext';
+import {
+  saveRecurringRule,
+  saveRepeatingEntry,
+} from '../../services/recurring/ruleChanges';
 import type { ValidDraft } from './draftResolver';
 import { useRevealSavedEntry } from './useRevealSavedEntry';
 
@@ -38,10 +40,8 @@ export function useSaveDraft({
   onSuccess,
   onError,
 }: SaveDraftOptions): UseMutationResult<void, Error, ValidDraft> {
-  const { database, platform } = useServiceContext();
-  const { mutateAsync: saveEntry } = useSaveEntry();
-  const { mutateAsync: saveRepeatingEntry } = useSaveRepeatingEntry();
-  const { mutateAsync: saveRecurringRule } = useSaveRecurringRule();
+  const context = useServiceContext();
+  const { database, platform } = context;
   const revealSavedEntry = useRevealSavedEntry(target, book, isDayListFocused);
 
   async function saveDraft({
@@ -52,7 +52,7 @@ export function useSaveDraft({
     const date = fields.date ?? getDefaultDate(target, today);
     if (target.kind === 'recurringRule') {
       const { rule } = target;
-      await saveRecurringRule({
+      await saveRecurringRule(context, {
         initialRule: rule,
         values: {
           ...fields,
@@ -66,8 +66,8 @@ export function useSaveDraft({
     const entry = { ...fields, bookId: book.id, date, isRecurring };
     const exceededBudgets = await findExceededBudgets(database, entry);
     await (frequency
-      ? saveRepeatingEntry({ entry, frequency })
-      : saveEntry(entry));
+      ? saveRepeatingEntry(context, { entry, frequency })
+      : saveEntry(database, entry));
     revealSavedEntry(entry, exceededBudgets);
   }
 
