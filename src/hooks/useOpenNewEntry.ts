@@ -1,11 +1,12 @@
 import { useCallback } from 'react';
-import type { Frequency, LocalDate } from '../domain/types';
+import type { EntryType, Frequency, LocalDate } from '../domain/types';
 import { useAppDispatch } from '../store/hooks';
 import { openEntryEditor } from '../store/slices/entryEditorSlice';
 import { useCurrentBook } from './useBooks';
 import { useToday } from './useToday';
 
 type OpenNewEntry = (defaults?: {
+  type?: EntryType;
   date?: LocalDate;
   frequency?: Frequency;
 }) => void;
@@ -16,11 +17,12 @@ export function useOpenNewEntry(): OpenNewEntry {
   const bookId = useCurrentBook().id;
   const today = useToday();
   return useCallback(
-    ({ date, frequency } = {}) =>
+    ({ type, date, frequency } = {}) =>
       dispatch(
         openEntryEditor({
           kind: 'newEntry',
           bookId,
+          type,
           // Without a date, the editor follows today past midnight.
           date: date === today ? undefined : date,
           frequency,

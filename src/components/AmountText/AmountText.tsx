@@ -3,7 +3,10 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { splitAmountText } from '../../locales/splitAmountText';
 import { FittedText, type FittedTextProps } from '../FittedText/FittedText';
 
-interface AmountTextProps extends Omit<FittedTextProps, 'text' | 'smallText'> {
+export interface AmountTextProps extends Omit<
+  FittedTextProps,
+  'text' | 'smallText'
+> {
   /** Negative for an expense. */
   amountMinor: number;
   currency: string;

@@ -9,6 +9,7 @@ import {
   useRef,
   useState,
   type ReactElement,
+  type Ref,
 } from 'react';
 import Animated, { type ScrollHandlerProcessed } from 'react-native-reanimated';
 import type { Book, Entry } from '../../domain/types';
@@ -19,14 +20,14 @@ import { HeadingCell } from './HeadingCell';
 import { flattenSections, type EntrySection, type ListItem } from './listItems';
 import { useStyles } from './styles';
 import { useDeleteWithUndo } from './useDeleteWithUndo';
+import { useListHandle, type EntryListHandle } from './useListHandle';
 import { useSavedEntryReveal } from './useSavedEntryReveal';
 
 interface EntryListProps {
   sections: EntrySection[];
-  /** The three slots span the screen's width, without margins. */
+  /** `header` and `empty` span the screen's width, without margins. */
   header?: ReactElement;
   empty?: ReactElement;
-  footer?: ReactElement;
   /** Returns the text under an entry's amount. */
   getCaption?: (entry: Entry, book: Book) => string;
   /** Draws the book's colour after each caption. */
@@ -38,6 +39,7 @@ interface EntryListProps {
   topInset?: number;
   onEndReached?: () => void;
   onScroll?: ScrollHandlerProcessed;
+  ref?: Ref<EntryListHandle>;
 }
 
 const AnimatedFlashList = Animated.createAnimatedComponent(FlashList<ListItem>);
@@ -58,7 +60,6 @@ export function EntryList({
   sections,
   header,
   empty,
-  footer,
   getCaption,
   hasBookDots,
   searchText,
@@ -66,6 +67,7 @@ export function EntryList({
   topInset = 0,
   onEndReached,
   onScroll,
+  ref,
 }: EntryListProps): ReactElement {
   const styles = useStyles();
   const books = useBooks();
@@ -78,6 +80,7 @@ export function EntryList({
     [books, sections],
   );
   const savedEntryId = useSavedEntryReveal(listRef, items, topInset);
+  useListHandle(ref, listRef);
 
   useLayoutEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
@@ -112,7 +115,6 @@ export function EntryList({
       getItemType={getItemKind}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      ListFooterComponent={footer}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

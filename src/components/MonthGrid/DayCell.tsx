@@ -3,6 +3,7 @@ import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
 import { getDayOfMonth } from '../../domain/dates';
 import type { LocalDate } from '../../domain/types';
 import { useFormatter } from '../../hooks/useFormatter';
+import type { ColorName } from '../../styles/theme';
 import type { TextVariant } from '../../styles/tokens';
 import { AppText } from '../AppText/AppText';
 import { useStyles } from './styles';
@@ -15,6 +16,7 @@ export interface DayCellProps {
   /** Read by a screen reader after the date. */
   accessibleDetails?: string[];
   numberVariant?: TextVariant;
+  numberColor?: ColorName;
   style?: StyleProp<ViewStyle>;
   /** Drawn below the day number. */
   children?: ReactNode;
@@ -26,7 +28,8 @@ export function DayCell({
   isToday,
   onSelect,
   accessibleDetails = [],
-  numberVariant = 'body',
+  numberVariant,
+  numberColor,
   style,
   children,
 }: DayCellProps): ReactElement {
@@ -53,7 +56,7 @@ export function DayCell({
         ]}>
         <AppText
           variant={numberVariant}
-          color={isSelected ? 'onPrimary' : 'onSurface'}
+          color={isSelected ? 'onPrimary' : numberColor}
           allowFontScaling={false}>
           {getDayOfMonth(date)}
         </AppText>

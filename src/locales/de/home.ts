@@ -4,5 +4,6 @@ export const home = {
   emptyHint: 'Betrag eintippen, #Hashtag dazu.\nKategorien brauchst du nicht.',
   changeCurrency: '{{currency}} · Ändern',
   changeCurrencyHint: 'Ändert die Währung dieses Buchs',
+  unavailable: 'Nicht verfügbar',
   comparison: '{{change}} gegenüber denselben Tagen des Vormonats',
 };

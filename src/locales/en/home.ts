@@ -5,5 +5,6 @@ export const home = {
     'Type an amount and add any #tag.\nThere are no categories to set up.',
   changeCurrency: '{{currency}} · Change',
   changeCurrencyHint: 'Changes the currency of this book',
+  unavailable: 'Not available',
   comparison: '{{change}} compared with the same days of the previous month',
 };

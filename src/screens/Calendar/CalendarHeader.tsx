@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AmountText } from '../../components/AmountText/AmountText';
 import { AppText } from '../../components/AppText/AppText';
 import { GradientHeader } from '../../components/GradientHeader/GradientHeader';
 import { HeaderTitleRow } from '../../components/GradientHeader/HeaderTitleRow';
 import { MonthSwitcher } from '../../components/MonthSwitcher/MonthSwitcher';
-import { Skeleton } from '../../components/Skeleton/Skeleton';
+import { TotalText } from '../../components/TotalText/TotalText';
 import type { Book } from '../../domain/types';
 import { useMonthTotals } from '../../hooks/useMonthTotals';
 import { useSelectedMonth } from '../../hooks/useSelectedMonth';
@@ -19,7 +18,7 @@ export function CalendarHeader({ book }: { book: Book }): ReactElement {
   const styles = useStyles();
   const { width } = useScreenMetrics();
   const [month, selectMonth] = useSelectedMonth();
-  const totals = useMonthTotals(book.id, month).data;
+  const { data: totals, isError } = useMonthTotals(book.id, month);
   const figures = [
     { label: t('common.income'), amountMinor: totals?.incomeMinor },
     { label: t('common.expense'), amountMinor: totals && -totals.expenseMinor },
@@ -43,18 +42,14 @@ export function CalendarHeader({ book }: { book: Book }): ReactElement {
               maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
               {label}
             </AppText>
-            {amountMinor === undefined ? (
-              <Skeleton width={84} height={22} color="headerControl" />
-            ) : (
-              <AmountText
-                amountMinor={amountMinor}
-                currency={book.currency}
-                variant="headline"
-                color="textOnHeader"
-                maxWidth={figureWidth}
-                style={styles.figure}
-              />
-            )}
+            <TotalText
+              amountMinor={amountMinor}
+              currency={book.currency}
+              hasError={isError}
+              variant="headline"
+              maxWidth={figureWidth}
+              style={styles.figure}
+            />
           </View>
         ))}
       </View>

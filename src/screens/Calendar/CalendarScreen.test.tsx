@@ -98,6 +98,15 @@ it('closes the month sheet on Android Back', async () => {
   expect(screen.queryByRole('button', { name: 'This month' })).toBeNull();
 });
 
+it('shows a dash for each total after a failed read', async () => {
+  const { connection } = await renderCalendar();
+  failStatements(connection, /FROM entry/);
+
+  await pressControl('Next month');
+
+  expect(await screen.findAllByText('—')).toHaveLength(3);
+});
+
 it('loads the entries on retry after a failed read', async () => {
   const context = await createTestContext({ entries });
   const removeFailure = failStatements(context.connection, /entryJson/);

@@ -16,6 +16,7 @@ interface HeatCellProps extends Pick<
   totals: Totals | undefined;
   heatLevel: number | undefined;
   currency: string;
+  isFuture: boolean;
 }
 
 const SIGNS = { expense: MINUS_SIGN, income: '+' };
@@ -25,6 +26,7 @@ export const HeatCell = memo(function HeatDayCell({
   totals,
   heatLevel,
   currency,
+  isFuture,
   ...dayProps
 }: HeatCellProps): ReactElement {
   const { t } = useTranslation();
@@ -49,6 +51,7 @@ export const HeatCell = memo(function HeatDayCell({
     <DayCell
       {...dayProps}
       numberVariant="labelStrong"
+      numberColor={isFuture && !totals ? 'onSurfaceVariant' : 'onSurface'}
       accessibleDetails={amounts.map(
         ({ type, amountMinor }) =>
           `${t(`common.${type}`)} ${formatAmount(amountMinor, currency)}`,

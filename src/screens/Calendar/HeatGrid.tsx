@@ -1,12 +1,10 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Card } from '../../components/Card/Card';
 import { MonthGrid } from '../../components/MonthGrid/MonthGrid';
 import { getMonthKey } from '../../domain/dates';
 import { getHeatLevels } from '../../domain/heatLevels';
 import type { DayTotals, LocalDate } from '../../domain/types';
 import { useToday } from '../../hooks/useToday';
-import { useAppDispatch } from '../../store/hooks';
-import { setSelectedDate } from '../../store/slices/calendarSlice';
 import { useScreenMetrics } from '../../styles/layout';
 import { HeatCell } from './HeatCell';
 import { useStyles } from './styles';
@@ -15,22 +13,20 @@ interface HeatGridProps {
   selectedDate: LocalDate;
   dayTotals: DayTotals[];
   currency: string;
+  /** With a stable function, a selection re-renders only two cells. */
+  onSelect: (date: LocalDate) => void;
 }
 
 export function HeatGrid({
   selectedDate,
   dayTotals,
   currency,
+  onSelect,
 }: HeatGridProps): ReactElement {
   const styles = useStyles();
-  const dispatch = useAppDispatch();
   const today = useToday();
   const { isNarrow } = useScreenMetrics();
   const heatLevels = getHeatLevels(dayTotals);
-  const selectDate = useCallback(
-    (date: LocalDate) => dispatch(setSelectedDate(date)),
-    [dispatch],
-  );
   return (
     <Card style={[styles.grid, isNarrow && styles.narrowGrid]}>
       <MonthGrid
@@ -43,7 +39,8 @@ export function HeatGrid({
             currency={currency}
             isSelected={date === selectedDate}
             isToday={date === today}
-            onSelect={selectDate}
+            isFuture={date > today}
+            onSelect={onSelect}
           />
         )}
       />

@@ -134,6 +134,19 @@ describe('an empty month', () => {
 });
 
 describe('a failed load', () => {
+  it('ends the loading state of the totals', async () => {
+    const { connection } = await renderApp({ entries });
+    await screen.findByText('Today');
+    failStatements(connection, /FROM entry/);
+
+    await pressControl('Next month');
+
+    expect(
+      await screen.findByLabelText('November balance, Not available'),
+    ).toBeOnTheScreen();
+    expect(screen.getAllByText('—')).toHaveLength(3);
+  });
+
   it('recovers on "Try again"', async () => {
     const context = await createTestContext({ entries });
     const removeFailure = failStatements(context.connection, /GROUP BY date/);

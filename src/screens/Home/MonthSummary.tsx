@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AmountText } from '../../components/AmountText/AmountText';
 import { AppText } from '../../components/AppText/AppText';
-import { Skeleton } from '../../components/Skeleton/Skeleton';
+import { TotalText } from '../../components/TotalText/TotalText';
 import { Transition } from '../../components/Transition/Transition';
 import type { Book, MonthKey } from '../../domain/types';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -12,6 +11,7 @@ import { useMonthTotals } from '../../hooks/useMonthTotals';
 import { useScreenMetrics } from '../../styles/layout';
 import { useStyles } from './styles';
 import { SummaryCard } from './SummaryCard';
+import { useTotalLabel } from './useTotalLabel';
 
 interface MonthSummaryProps {
   book: Book;
@@ -21,46 +21,37 @@ interface MonthSummaryProps {
 export function MonthSummary({ book, month }: MonthSummaryProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatMonth, formatSignedAmount } = useFormatter();
+  const { formatMonth } = useFormatter();
   const { isLargeText } = useScreenMetrics();
-  const totals = useMonthTotals(book.id, month).data;
+  const { data: totals, isError } = useMonthTotals(book.id, month);
   const changes = useMonthChanges(book.id, month).data;
   const title = t('common.monthBalance', {
     month: formatMonth(month, 'month'),
   });
-  const balanceText = totals
-    ? formatSignedAmount(totals.balanceMinor, book.currency)
-    : t('common.loading');
+  const balanceLabel = useTotalLabel(
+    totals?.balanceMinor,
+    book.currency,
+    isError,
+  );
 
   return (
     <View style={styles.summary}>
       <Transition kind="monthTransition" value={month}>
         <View
           accessible
-          aria-label={`${title}, ${balanceText}`}
+          aria-label={`${title}, ${balanceLabel}`}
           style={styles.balance}>
           <AppText variant="label" color="textOnHeaderSecondary">
             {title}
           </AppText>
-          <View style={styles.balanceFigure}>
-            {totals ? (
-              <AmountText
-                amountMinor={totals.balanceMinor}
-                currency={book.currency}
-                variant="display"
-                color="textOnHeader"
-                maxWidth="fill"
-                maxFontSizeMultiplier={1}
-              />
-            ) : (
-              <Skeleton
-                width={200}
-                height={38}
-                color="headerControl"
-                style={styles.balanceSkeleton}
-              />
-            )}
-          </View>
+          <TotalText
+            amountMinor={totals?.balanceMinor}
+            currency={book.currency}
+            hasError={isError}
+            variant="display"
+            maxWidth="fill"
+            maxFontSizeMultiplier={1}
+          />
         </View>
       </Transition>
       <View style={isLargeText ? styles.cardColumn : styles.cardRow}>
@@ -68,12 +59,14 @@ export function MonthSummary({ book, month }: MonthSummaryProps): ReactElement {
           type="income"
           amountMinor={totals?.incomeMinor}
           currency={book.currency}
+          hasError={isError}
           changeRatio={changes?.income}
         />
         <SummaryCard
           type="expense"
           amountMinor={totals?.expenseMinor}
           currency={book.currency}
+          hasError={isError}
           changeRatio={changes?.expense}
         />
       </View>

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
-import { FittedText } from '../../components/FittedText/FittedText';
 import { Icon } from '../../components/Icon/Icon';
-import { Skeleton } from '../../components/Skeleton/Skeleton';
+import { TotalText } from '../../components/TotalText/TotalText';
 import { getSignedAmount } from '../../domain/money';
 import type { EntryType } from '../../domain/types';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -12,12 +11,14 @@ import { useScreenMetrics } from '../../styles/layout';
 import { useTheme } from '../../styles/theme';
 import { ChangePill } from './ChangePill';
 import { useStyles } from './styles';
+import { useTotalLabel } from './useTotalLabel';
 
 interface SummaryCardProps {
   type: EntryType;
   /** Unsigned. Undefined while loading. */
   amountMinor: number | undefined;
   currency: string;
+  hasError: boolean;
   changeRatio?: number | null;
 }
 
@@ -30,19 +31,17 @@ export function SummaryCard({
   type,
   amountMinor,
   currency,
+  hasError,
   changeRatio = null,
 }: SummaryCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const backgroundColor = useTheme().colors[`${type}Background`];
-  const { formatSignedAmount, formatSignedPercent } = useFormatter();
+  const { formatSignedPercent } = useFormatter();
   const { isLargeText, isNarrow } = useScreenMetrics();
   const title = t(`common.${type}`);
-  const amountText =
-    amountMinor === undefined
-      ? null
-      : formatSignedAmount(getSignedAmount(type, amountMinor), currency);
-  const nameParts = [title, amountText ?? t('common.loading')];
+  const signedMinor = amountMinor && getSignedAmount(type, amountMinor);
+  const nameParts = [title, useTotalLabel(signedMinor, currency, hasError)];
   if (changeRatio !== null) {
     nameParts.push(
       t('home.comparison', { change: formatSignedPercent(changeRatio) }),
@@ -69,11 +68,14 @@ export function SummaryCard({
         </AppText>
         {changeRatio !== null && <ChangePill type={type} ratio={changeRatio} />}
       </View>
-      {amountText === null ? (
-        <Skeleton width="72%" height={20} style={styles.cardSkeleton} />
-      ) : (
-        <FittedText text={amountText} variant="amountLarge" maxWidth="fill" />
-      )}
+      <TotalText
+        amountMinor={signedMinor}
+        currency={currency}
+        hasError={hasError}
+        variant="amountLarge"
+        color="onSurface"
+        maxWidth="fill"
+      />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { createThemedStyles } from '../../styles/theme';
-import { radius, size, spacing, typography } from '../../styles/tokens';
+import { radius, size, spacing } from '../../styles/tokens';
 
 export const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
@@ -28,8 +28,6 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   chevronCircle: { backgroundColor: colors.headerControl },
   summary: { gap: spacing.md, paddingTop: 10, pointerEvents: 'none' },
   balance: { paddingHorizontal: spacing.xs },
-  balanceFigure: { height: typography.display.lineHeight },
-  balanceSkeleton: { marginTop: 7 },
   cardRow: { flexDirection: 'row', gap: spacing.sm },
   cardColumn: { gap: spacing.sm },
   card: {
@@ -47,7 +45,6 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   },
   cardIcon: { marginRight: 6 },
   cardTitle: { flexGrow: 1, marginRight: spacing.xxs },
-  cardSkeleton: { marginVertical: 3 },
   changePill: {
     paddingHorizontal: 7,
     paddingVertical: spacing.xxs,

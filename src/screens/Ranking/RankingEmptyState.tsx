@@ -68,7 +68,7 @@ export function RankingEmptyState({
         label: t('common.addEntry'),
         icon: 'plus',
         onPress: () =>
-          openNewEntry(containsToday ? {} : { date: range.startDate }),
+          openNewEntry({ type, date: containsToday ? today : range.startDate }),
       }}
     />
   );

@@ -1,6 +1,7 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { buildEntry, TEST_BOOK } from '../../../test/builders';
+import { typeAmount } from '../../../test/entryEditor';
 import { failStatements } from '../../../test/failStatements';
 import { pressControl, renderApp } from '../../../test/renderApp';
 import { MAX_AMOUNT_MINOR } from '../../domain/money';
@@ -26,6 +27,17 @@ describe('RankingScreen', () => {
     await pressControl('Income', 'radio');
 
     expect(await screen.findByText('No income recorded')).toBeOnTheScreen();
+  });
+
+  it('opens the editor on Income from "No income recorded"', async () => {
+    await openRanking([]);
+    await pressControl('Income', 'radio');
+    await screen.findByText('No income recorded');
+
+    await userEvent.setup().press(screen.getByText('Add entry'));
+    await typeAmount('5');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('+$5');
   });
 
   it('shows the rank, total and share of income', async () => {

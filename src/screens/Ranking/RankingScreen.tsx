@@ -70,7 +70,8 @@ export function RankingScreen(): ReactElement {
           }
         />
         <TotalRow
-          totalMinor={isError ? undefined : report?.totalMinor}
+          totalMinor={report?.totalMinor}
+          hasError={isError}
           currency={book.currency}
           type={type}
           onChangeType={setType}

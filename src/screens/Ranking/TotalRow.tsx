@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AmountText } from '../../components/AmountText/AmountText';
 import { SegmentedToggle } from '../../components/SegmentedToggle/SegmentedToggle';
-import { Skeleton } from '../../components/Skeleton/Skeleton';
+import { TotalText } from '../../components/TotalText/TotalText';
 import { getSignedAmount } from '../../domain/money';
 import type { EntryType } from '../../domain/types';
 import { useScreenMetrics } from '../../styles/layout';
@@ -12,6 +11,7 @@ import { useStyles } from './styles';
 interface TotalRowProps {
   /** Undefined until it has loaded. */
   totalMinor: number | undefined;
+  hasError: boolean;
   currency: string;
   type: EntryType;
   onChangeType: (type: EntryType) => void;
@@ -19,6 +19,7 @@ interface TotalRowProps {
 
 export function TotalRow({
   totalMinor,
+  hasError,
   currency,
   type,
   onChangeType,
@@ -29,17 +30,13 @@ export function TotalRow({
   return (
     <View style={isLargeText ? styles.totalColumn : styles.totalRow}>
       <View style={[styles.total, !isLargeText && styles.fill]}>
-        {totalMinor === undefined ? (
-          <Skeleton width={112} height={34} color="headerControl" />
-        ) : (
-          <AmountText
-            amountMinor={getSignedAmount(type, totalMinor)}
-            currency={currency}
-            variant="titleLarge"
-            color="textOnHeader"
-            maxWidth="fill"
-          />
-        )}
+        <TotalText
+          amountMinor={totalMinor && getSignedAmount(type, totalMinor)}
+          currency={currency}
+          hasError={hasError}
+          variant="titleLarge"
+          maxWidth="fill"
+        />
       </View>
       <SegmentedToggle
         isOnHeader

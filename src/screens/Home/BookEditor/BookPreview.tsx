@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AmountText } from '../../../components/AmountText/AmountText';
 import { AppText } from '../../../components/AppText/AppText';
 import { CoinWatermark } from '../../../components/Coin/Coin';
 import { BookGradient } from '../../../components/Gradient/BookGradient';
-import { Skeleton } from '../../../components/Skeleton/Skeleton';
+import { TotalText } from '../../../components/TotalText/TotalText';
 import { normalizeBookName } from '../../../domain/books';
 import { getMonthKey } from '../../../domain/dates';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -29,7 +28,7 @@ export function BookPreview({ control }: BookFieldProps): ReactElement {
   });
   const { height } = useScreenMetrics();
   const month = getMonthKey(useToday());
-  const totals = useMonthTotals(id, month).data;
+  const { data: totals, isError } = useMonthTotals(id, month);
   return (
     <View accessible style={styles.preview}>
       <BookGradient color={color} />
@@ -44,17 +43,13 @@ export function BookPreview({ control }: BookFieldProps): ReactElement {
           <AppText variant="label" color="textOnHeaderSecondary">
             {t('common.monthBalance', { month: formatMonth(month, 'month') })}
           </AppText>
-          {totals ? (
-            <AmountText
-              amountMinor={totals.balanceMinor}
-              currency={currency}
-              variant="titleLarge"
-              color="textOnHeader"
-              maxWidth="fill"
-            />
-          ) : (
-            <Skeleton width={120} height={34} color="headerControl" />
-          )}
+          <TotalText
+            amountMinor={totals?.balanceMinor}
+            currency={currency}
+            hasError={isError}
+            variant="titleLarge"
+            maxWidth="fill"
+          />
         </View>
       )}
     </View>

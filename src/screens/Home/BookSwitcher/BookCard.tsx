@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AmountText } from '../../../components/AmountText/AmountText';
 import { AppText } from '../../../components/AppText/AppText';
 import { CurrencySymbol } from '../../../components/CurrencySymbol/CurrencySymbol';
 import { BookGradient } from '../../../components/Gradient/BookGradient';
 import { Icon } from '../../../components/Icon/Icon';
-import { Skeleton } from '../../../components/Skeleton/Skeleton';
+import { TotalText } from '../../../components/TotalText/TotalText';
 import { getMonthKey } from '../../../domain/dates';
 import type { Book } from '../../../domain/types';
 import { useCurrentBook } from '../../../hooks/useBooks';
@@ -27,22 +26,21 @@ export function BookCard({ book }: { book: Book }): ReactElement {
   const { width, isLargeText, isNarrow } = useScreenMetrics();
   const isCurrent = useCurrentBook().id === book.id;
   const usage = useBookUsage(book.id).data;
-  const totals = useMonthTotals(book.id, getMonthKey(useToday())).data;
+  const month = getMonthKey(useToday());
+  const { data: totals, isError } = useMonthTotals(book.id, month);
   const isStacked =
     isLargeText ||
     isNarrow ||
     Math.abs(totals?.balanceMinor ?? 0) >= LONG_BALANCE_MINOR;
 
-  const balance = totals ? (
-    <AmountText
-      amountMinor={totals.balanceMinor}
+  const balance = (
+    <TotalText
+      amountMinor={totals?.balanceMinor}
       currency={book.currency}
+      hasError={isError}
       variant="amountLarge"
-      color="textOnHeader"
       maxWidth={isStacked ? 'fill' : width * BALANCE_WIDTH_RATIO}
     />
-  ) : (
-    <Skeleton width={80} height={26} color="headerControl" />
   );
   return (
     <View style={styles.card}>
