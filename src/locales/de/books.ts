@@ -37,7 +37,7 @@ export const books = {
     suggested: 'Vorschläge',
     all: 'Alle Währungen',
     emptyTitle: 'Keine passende Währung',
-    emptyHint: 'Versuch es mit dem Kürzel, zum Beispiel EUR.',
+    emptyHint: 'Versuche es mit dem Kürzel, zum Beispiel EUR.',
   },
   deletion: {
     title: '„{{name}}“ löschen?',

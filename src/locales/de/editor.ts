@@ -13,13 +13,13 @@ export const editor = {
   note: 'Notiz',
   notePlaceholder: 'Notiz hinzufügen',
   noteTooLong: 'Höchstens {{maxLength}} Zeichen pro Notiz',
-  tagPlaceholder: 'Hashtag tippen oder wählen',
+  tagPlaceholder: 'Hashtag eingeben oder wählen',
   addNamedTag: '{{tag}} hinzufügen',
   nextDate: 'Nächster Termin',
   nextOn: 'Fällig: {{date}}',
   draftRestored: 'Dein Entwurf',
   discard: 'Verwerfen',
-  saved: 'In {{book}} für den {{date}} gespeichert',
+  saved: 'Für den {{date}} in „{{book}}“ gespeichert',
   overBudget: '{{name}} liegt jetzt {{amount}} über dem Budget',
   repeat: {
     title: 'Wiederholen',
@@ -29,12 +29,13 @@ export const editor = {
   },
   deleteEntry: {
     title: 'Diesen Eintrag löschen?',
-    message: '„{{title}}“, {{amount}} am {{date}}, wird aus {{book}} entfernt.',
+    message:
+      '„{{title}}“, {{amount}} am {{date}}, wird aus „{{book}}“ entfernt.',
   },
   deleteRule: {
     title: 'Diese Serie löschen?',
     message:
-      '„{{title}}“ wird nicht mehr in {{book}} eingetragen. Bisherige Einträge bleiben erhalten.',
+      '„{{title}}“ wird nicht mehr in „{{book}}“ eingetragen. Bisherige Einträge bleiben erhalten.',
   },
   amountErrors: {
     notPositive: 'Gib einen Betrag über null ein',

@@ -1,5 +1,5 @@
 export const ranking = {
-  chartTitle: 'Top 5 Hashtags',
+  chartTitle: 'Top-5-Hashtags',
   comparisonTitle: {
     month: 'Top 5 vs. Vormonat',
     year: 'Top 5 vs. Vorjahr',

@@ -45,8 +45,8 @@ export const common = {
     cancel: '계속 수정',
   },
   tagErrors: {
-    empty: '태그 이름을 입력하세요',
-    tooLong: '태그는 최대 {{maxLength}}자예요',
+    empty: '태그 이름을 입력해 주세요',
+    tooLong: '태그는 {{maxLength}}자까지 쓸 수 있어요',
     invalidCharacter: '태그에 “{{character}}” 문자는 쓸 수 없어요',
     whitespace: '태그에 공백은 쓸 수 없어요',
   },
@@ -54,14 +54,15 @@ export const common = {
     loadTitle: '내역을 불러오지 못했어요',
     loadHint: '변경된 내용은 없어요.',
     writeTitle: '변경 사항을 저장하지 못했어요',
-    writeHint: '변경된 내용은 없어요. 저장 공간을 확인한 뒤 다시 시도하세요.',
+    writeHint:
+      '변경된 내용은 없어요. 저장 공간을 확인한 뒤 다시 시도해 주세요.',
     renderTitle: '문제가 발생했어요',
     renderHint: '저장된 내역에는 영향이 없어요.',
     openTitle: '가계부를 열지 못했어요',
     openHint:
-      '데이터는 그대로 있어요. 저장 공간을 확보하거나 휴대폰을 재시작한 뒤 다시 시도하세요.',
-    tooNewTitle: 'Hashpenny를 업데이트하세요',
+      '데이터는 그대로 있어요. 저장 공간을 확보하거나 휴대폰을 재시작한 뒤 다시 시도해 주세요.',
+    tooNewTitle: 'Hashpenny를 업데이트해 주세요',
     tooNewHint:
-      '더 새로운 버전의 앱이 저장한 가계부예요. 데이터는 그대로 있어요.',
+      '더 높은 버전의 앱에서 저장한 가계부예요. 데이터는 그대로 있어요.',
   },
 };

@@ -9,7 +9,7 @@ export const ranking = {
   barDescription: '{{tag}}: {{amount}}',
   comparedBarDescription: '{{tag}}: {{amount}}, 이전 {{previousAmount}}',
   overlapFootnote:
-    '내역의 금액은 각 태그에 전액 반영되어, 비율의 합이 100%를 넘을 수 있어요.',
+    '내역의 금액은 각 태그에 전액 반영돼서 비율의 합이 100%를 넘을 수 있어요.',
   emptyTitle: {
     expense: '기록된 지출이 없어요',
     income: '기록된 수입이 없어요',
