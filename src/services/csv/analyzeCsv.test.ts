@@ -49,7 +49,22 @@ describe('transfers', () => {
     ]);
   });
 
-  it('imports them when skipping is disabled', async () => {
+  it('lists uncategorized payments to another account of the file', async () => {
+    const plan = await planImport([
+      'Account,Date,Payee,Category,Amount',
+      'Checking,2026-10-01,PayPal,,-200',
+      'PayPal,2026-10-01,Checking,,200',
+      'Checking,2026-10-02,PayPal,Fees,-1',
+    ]);
+
+    expect(plan.amounts).toEqual([-100]);
+    expect(plan.skippedRows).toMatchObject([
+      { line: 2, reason: 'transfer' },
+      { line: 3, reason: 'transfer' },
+    ]);
+  });
+
+  it('imports a pair when skipping is disabled', async () => {
     const plan = await planImport(lines, { disabledSkipReasons: ['transfer'] });
 
     expect(plan.amounts).toEqual([-50000, 50000, -1000]);
@@ -67,6 +82,7 @@ describe('skipped rows', () => {
     ['2026-10-01,-1,,,,BTC', 'unreadableCurrency'],
     ['2026-10-01,-€1,,,,USD', 'unreadableCurrency'],
     ['Total,-10,,,,', 'total'],
+    ['2026-10-31,-10,,Total,,', 'total'],
     ['2026-10-31,-10,** TOTAL (USD) **,,,', 'total'],
     ['2026-10-31,-10,Total October 2026:,,,', 'total'],
     ['2026-10-31,990,Closing balance,,,', 'balanceCorrection'],
@@ -81,6 +97,7 @@ describe('skipped rows', () => {
     '2026-10-01,-1,Airport transfer,Travel,transfer,',
     '2026-10-01,-1,,Money transfer,,',
     '2026-10-01,-1,Total Wine,,,',
+    '2026-10-01,-1,Total,Fuel,,',
   ])('imports %s', async line => {
     expect((await planImport([HEADER, line])).amounts).toEqual([-100]);
   });

@@ -3,7 +3,11 @@ import { processInBatches } from '../batches';
 import { createColumnLayout } from './columnLayout';
 import { findMissingRole } from './columnRoles';
 import { guessColumnRoles } from './guessColumnRoles';
-import { buildImportPlan, type ConvertedRows } from './importPlan';
+import {
+  buildImportPlan,
+  skipUnlabelledTotal,
+  type ConvertedRows,
+} from './importPlan';
 import { MAX_BOOK_COUNT } from './limits';
 import {
   createCurrencyResolver,
@@ -71,7 +75,10 @@ export async function analyzeCsv(
   const answers = collectAnswers(questions);
   const convertRecord = createRecordConverter(layout, answers, resolveCurrency);
   const converted = await convertRecords(parsed, convertRecord);
-  const plan = await buildImportPlan(reader, converted, options);
+  const keepsTotals =
+    layout.isOwnExport || options.disabledSkipReasons.includes('total');
+  const rows = keepsTotals ? converted : skipUnlabelledTotal(converted);
+  const plan = await buildImportPlan(reader, rows, options);
   return { status: 'ready', plan, questions };
 }
 

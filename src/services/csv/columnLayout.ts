@@ -2,8 +2,10 @@ import type { EntryType } from '../../domain/types';
 import { parseHeaderCell } from './cells/headerCell';
 import { AMOUNT_ROLES, listColumnIndexes } from './columnRoles';
 import { isOwnExport } from './csvFormat';
+import { memoize } from './memoize';
 import type { ColumnRole, CsvColumn, CsvRow } from './types';
 import { LABEL_COLUMN_NAMES } from './vocabulary/columnNames';
+import { normalizeKeyword } from './vocabulary/keywords';
 
 export interface AmountColumn {
   index: number;
@@ -20,11 +22,13 @@ export interface ColumnLayout {
   dateSamples: string[];
   amountColumns: AmountColumn[];
   indexes: Record<
-    'note' | 'tags' | 'category' | 'unused' | 'anyCell',
+    'note' | 'tags' | 'category' | 'account' | 'payee' | 'unused' | 'anyCell',
     number[]
   >;
   /** Returns the trimmed cell, or an empty string when there is none. */
   getCell(row: CsvRow, role: ColumnRole): string;
+  /** Returns the cell as normalized by `normalizeKeyword`. */
+  getKeyword(row: CsvRow, role: ColumnRole): string;
 }
 
 const TYPES_BY_ROLE: Partial<Record<ColumnRole, EntryType>> = {
@@ -39,6 +43,17 @@ export function createColumnLayout(
   const headers = columns.map(column => parseHeaderCell(column.name));
   const indexesByRole = new Map(roles.map((role, index) => [role, index]));
   const tagIndexes = listColumnIndexes(roles, 'tags');
+  const getCachedKeyword = memoize(normalizeKeyword);
+
+  function listIndexesByName(name: string): number[] {
+    return [...headers.keys()].filter(index => headers[index].keyword === name);
+  }
+
+  function getCell(row: CsvRow, role: ColumnRole): string {
+    const index = indexesByRole.get(role);
+    return index === undefined ? '' : (row.cells[index] ?? '').trim();
+  }
+
   return {
     isOwnExport: isOwnExport(columns),
     dateSamples: columns[roles.indexOf('date')]?.sampleValues ?? [],
@@ -53,13 +68,13 @@ export function createColumnLayout(
       category: tagIndexes.filter(
         index => !LABEL_COLUMN_NAMES.includes(headers[index].keyword),
       ),
+      account: listIndexesByName('account'),
+      payee: listIndexesByName('payee'),
       unused: listColumnIndexes(roles, 'ignore'),
       anyCell: [...roles.keys()],
     },
-    getCell(row, role) {
-      const index = indexesByRole.get(role);
-      return index === undefined ? '' : (row.cells[index] ?? '').trim();
-    },
+    getCell,
+    getKeyword: (row, role) => getCachedKeyword(getCell(row, role)),
   };
 }
 

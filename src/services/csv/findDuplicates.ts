@@ -1,11 +1,10 @@
 import { readEntryPages } from '../../database/csvEntries';
 import type { SqlReader } from '../../database/database';
-import { formatTag } from '../../domain/tags';
 import { BATCH_SIZE, processInBatches, yieldToEventLoop } from '../batches';
 import { summarizeEntries } from './summarizeEntries';
 import type { ImportTarget, PlannedEntry } from './types';
 
-/** The joined hashtags of the stored entries that share a match key. */
+/** The joined tag names of the stored entries that share a match key. */
 type StoredTagLists = Map<string, string[]>;
 
 /**
@@ -28,7 +27,7 @@ export async function findDuplicates(
       for (const entry of batch) {
         const tagLists = storedTagLists.get(getMatchKey(entry)) ?? [];
         const index = mustMatchTags
-          ? tagLists.lastIndexOf(entry.tagNames.map(formatTag).join(' '))
+          ? tagLists.lastIndexOf(entry.tagNames.join())
           : tagLists.length - 1;
         if (index >= 0) {
           tagLists.splice(index, 1);
@@ -52,10 +51,10 @@ async function readStoredTagLists(
   const range = { startDate: firstDate, endDate: lastDate };
   const query = { bookId: book.id, range, pageSize: BATCH_SIZE };
   await readEntryPages(reader, query, page => {
-    for (const [, date, type, amountMinor, hashtags, note] of page) {
+    for (const [, date, type, amountMinor, tagNamesByOrder, note] of page) {
       const key = getMatchKey({ date, type, amountMinor, note });
       const tagLists = storedTagLists.get(key) ?? [];
-      tagLists.push(hashtags);
+      tagLists.push(Object.values(tagNamesByOrder).join());
       storedTagLists.set(key, tagLists);
     }
     return yieldToEventLoop();

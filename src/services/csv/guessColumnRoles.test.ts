@@ -9,7 +9,11 @@ it.each([
   ['Details', 'DEBIT', ['type']],
   ['Paid with', 'Credit', ['ignore']],
   ['Income', 'false', ['incomeFlag']],
-  ['Book', 'Moby Dick', ['ignore']],
+  ['Book', 'Moby Dick', ['note']],
+  ['', 'S', ['type']],
+  ['Wer', 'S', ['note']],
+  ['Tag', '14.10.2026', ['ignore']],
+  ['사용 내역,메모', '점심,김밥', ['note', 'note']],
 ])('guesses the columns %j from %j', async (names, values, expectedRoles) => {
   const { columns } = await readTable([
     `Date,Amount,${names}`,
@@ -21,6 +25,31 @@ it.each([
     'amount',
     ...expectedRoles,
   ]);
+});
+
+it.each([
+  ['payment methods', 'Credit', 'Cash'],
+  ['category codes', 'H', 'F'],
+])(
+  'takes no direction from a type column of %s',
+  async (_description, firstValue, secondValue) => {
+    const { columns } = await readTable([
+      'Date,Amount,Type',
+      `2026-10-01,5,${firstValue}`,
+      `2026-10-02,5,${secondValue}`,
+    ]);
+
+    expect(guessColumnRoles(columns)).not.toContain('type');
+  },
+);
+
+it.each([
+  ['Date,Cost,Total', '2026-10-01,5,17'],
+  ['Date,Amount,,Date,Amount', '2026-10-01,5,,2026-10-02,900'],
+])('leaves the amount column of %s to the user', async (header, line) => {
+  const { columns } = await readTable([header, line]);
+
+  expect(guessColumnRoles(columns)).not.toContain('amount');
 });
 
 it.each([

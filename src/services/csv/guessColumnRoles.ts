@@ -2,19 +2,24 @@ import { parseAmountCell } from './cells/amountCell';
 import { createDateParser } from './cells/dateCell';
 import { parseHeaderCell } from './cells/headerCell';
 import {
+  AMOUNT_ROLES,
   assignColumnRole,
   findMissingRole,
   REPEATABLE_ROLES,
 } from './columnRoles';
+import {
+  canHoldRole,
+  countDistinctValues,
+  isCurrencyMark,
+  isMajority,
+  isTextColumn,
+  isTypeColumn,
+} from './columnValues';
 import { isOwnExport } from './csvFormat';
 import type { ColumnRole, CsvColumn } from './types';
-import { COLUMN_NAMES } from './vocabulary/columnNames';
-import { listCurrencyCodes } from './vocabulary/currencySymbols';
-import { normalizeKeyword } from './vocabulary/keywords';
-import { FLAGS_BY_WORD, ROW_TYPES_BY_WORD } from './vocabulary/typeWords';
+import { AMBIGUOUS_AMOUNT_NAMES, COLUMN_NAMES } from './vocabulary/columnNames';
 
-/** A "type" column with more unknown words than this holds something else. */
-const MAX_UNKNOWN_TYPE_WORDS = 4;
+type ColumnTest = (values: string[], name: string) => boolean;
 
 /** Flags come first, since "income" can also name an amount column. */
 const NAMED_ROLES: ColumnRole[] = [
@@ -34,6 +39,9 @@ const NAMED_ROLES: ColumnRole[] = [
 /** Assigns roles by header name, then fills the gaps from the values. */
 export function guessColumnRoles(columns: CsvColumn[]): ColumnRole[] {
   const keywords = columns.map(column => parseHeaderCell(column.name).keyword);
+  if (hasSideBySideTables(keywords)) {
+    return columns.map(() => 'ignore');
+  }
   let roles = keywords.map((keyword): ColumnRole =>
     keyword === 'book' && isOwnExport(columns) ? 'book' : 'ignore',
   );
@@ -45,7 +53,10 @@ export function guessColumnRoles(columns: CsvColumn[]): ColumnRole[] {
       .filter(index => roles[index] === 'ignore')
       .filter(index => canHoldRole(columns[index].sampleValues, role));
     const maxCount = REPEATABLE_ROLES.includes(role) ? indexes.length : 1;
-    if (!isRedundantRole(role, roles)) {
+    const isAmbiguous =
+      indexes.length > 1 &&
+      indexes.every(index => AMBIGUOUS_AMOUNT_NAMES.includes(keywords[index]));
+    if (!isAmbiguous && !isRedundantRole(role, roles)) {
       for (const index of indexes.slice(0, maxCount)) {
         roles = assignColumnRole(roles, index, role);
       }
@@ -57,35 +68,21 @@ export function guessColumnRoles(columns: CsvColumn[]): ColumnRole[] {
   return assignRolesByValues(columns, roles, unknownIndexes);
 }
 
+/** True when a date column's name occurs again after an amount column. */
+function hasSideBySideTables(keywords: string[]): boolean {
+  const amountNames = AMOUNT_ROLES.flatMap(role => COLUMN_NAMES[role]);
+  return COLUMN_NAMES.date.some(name =>
+    keywords
+      .slice(keywords.indexOf(name), keywords.lastIndexOf(name))
+      .some(keyword => amountNames.includes(keyword)),
+  );
+}
+
 function isRedundantRole(role: ColumnRole, roles: ColumnRole[]): boolean {
   if (role === 'amount') {
     return roles.includes('expenseAmount') && roles.includes('incomeAmount');
   }
   return role === 'type' && roles.includes('incomeFlag');
-}
-
-/** False when `values` contradict the role that the header name suggests. */
-function canHoldRole(values: string[], role: ColumnRole): boolean {
-  switch (role) {
-    case 'date':
-      return values.some(value => /\d/.test(value));
-    case 'expenseAmount':
-    case 'incomeAmount':
-      return values.some(parseAmountCell) || !values.some(hasLetter);
-    case 'incomeFlag':
-    case 'transferFlag':
-    case 'excludedFlag':
-      return values.some(value => FLAGS_BY_WORD.has(normalizeKeyword(value)));
-    case 'type':
-      return (
-        values.some(isTypeWord) ||
-        new Set(values).size <= MAX_UNKNOWN_TYPE_WORDS
-      );
-    case 'note':
-      return values.length === 0 || !values.every(isTypeWord);
-    default:
-      return true;
-  }
 }
 
 function assignRolesByValues(
@@ -95,17 +92,16 @@ function assignRolesByValues(
 ): ColumnRole[] {
   const roles = [...namedRoles];
 
-  function listMatches(isMatch: (values: string[]) => boolean): number[] {
+  function listMatches(isMatch: ColumnTest): number[] {
     return candidateIndexes.filter(index => {
-      const values = columns[index].sampleValues;
-      return roles[index] === 'ignore' && values.length > 0 && isMatch(values);
+      const { name, sampleValues: values } = columns[index];
+      return (
+        roles[index] === 'ignore' && values.length > 0 && isMatch(values, name)
+      );
     });
   }
 
-  function assignRole(
-    role: ColumnRole,
-    isMatch: (values: string[]) => boolean,
-  ): void {
+  function assignRole(role: ColumnRole, isMatch: ColumnTest): void {
     const isNeeded = !roles.includes(role) && !isRedundantRole(role, roles);
     const [index] = isNeeded ? listMatches(isMatch) : [];
     if (index !== undefined) {
@@ -114,7 +110,7 @@ function assignRolesByValues(
   }
 
   assignRole('date', values => isMajority(values, createDateParser()));
-  assignRole('type', values => values.every(isTypeWord));
+  assignRole('type', isTypeColumn);
   // Of several numeric columns, any could be a balance, an id or the original
   // amount to which a currency column belongs.
   const numericIndexes = listMatches(values => values.some(parseAmountCell));
@@ -124,27 +120,14 @@ function assignRolesByValues(
   if (numericIndexes.length === 0 || findMissingRole(namedRoles)) {
     assignRole('currency', values => values.every(isCurrencyMark));
   }
-  if (findMissingRole(namedRoles)) {
-    assignRole('note', values => isMajority(values, hasLetter));
+  // A description varies more than an account name or a status.
+  const [noteIndex] = listMatches(isTextColumn).sort(
+    (first, second) =>
+      countDistinctValues(columns[second]) -
+      countDistinctValues(columns[first]),
+  );
+  if (noteIndex !== undefined && !roles.includes('note')) {
+    roles[noteIndex] = 'note';
   }
   return roles;
-}
-
-function isMajority(
-  values: string[],
-  isMatch: (value: string) => unknown,
-): boolean {
-  return values.filter(isMatch).length > values.length / 2;
-}
-
-function isTypeWord(value: string): boolean {
-  return hasLetter(value) && ROW_TYPES_BY_WORD.has(normalizeKeyword(value));
-}
-
-function isCurrencyMark(value: string): boolean {
-  return listCurrencyCodes(value).length > 0;
-}
-
-function hasLetter(value: string): boolean {
-  return /\p{L}/u.test(value);
 }

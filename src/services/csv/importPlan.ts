@@ -27,14 +27,8 @@ export async function buildImportPlan(
   options: ImportOptions,
 ): Promise<ImportPlan> {
   const skippedRows = [...converted.skippedRows];
-  const total =
-    !options.disabledSkipReasons.includes('total') &&
-    findUnlabelledTotal(converted.entries);
-  if (total) {
-    skippedRows.push({ ...total.row, reason: 'total' });
-  }
   const targets = await assignTargets(
-    converted.entries.filter(entry => entry !== total),
+    converted.entries,
     await listBooks(reader),
     options,
   );
@@ -56,19 +50,24 @@ export async function buildImportPlan(
   };
 }
 
-/** Finds a last row that alone has no text and equals the sum of the others. */
-function findUnlabelledTotal(entries: PlannedEntry[]): PlannedEntry | null {
-  const index = entries.findIndex(
+/** Skips a last row that alone has no text and equals the sum of the others. */
+export function skipUnlabelledTotal(converted: ConvertedRows): ConvertedRows {
+  const index = converted.entries.findIndex(
     entry => entry.note === '' && entry.tagNames.length === 0,
   );
-  if (index < MIN_SUMMED_ENTRY_COUNT || index !== entries.length - 1) {
-    return null;
+  if (
+    index < MIN_SUMMED_ENTRY_COUNT ||
+    index !== converted.entries.length - 1
+  ) {
+    return converted;
   }
-  const { incomeMinor, expenseMinor } = summarizeEntries(entries.slice(0, -1));
-  const { type, amountMinor } = entries[index];
+  const entries = converted.entries.slice(0, index);
+  const { incomeMinor, expenseMinor } = summarizeEntries(entries);
+  const { row, type, amountMinor } = converted.entries[index];
+  const totalRow: SkippedRow = { ...row, reason: 'total' };
   return getSignedAmount(type, amountMinor) === incomeMinor - expenseMinor
-    ? entries[index]
-    : null;
+    ? { entries, skippedRows: [...converted.skippedRows, totalRow] }
+    : converted;
 }
 
 function listAdjustedRows({ row, adjustments }: PlannedEntry): AdjustedRow[] {

@@ -14,7 +14,7 @@ export async function readRecords(
   layout: ColumnLayout,
   disabledSkipReasons: OptionalSkipReason[],
 ): Promise<ParsedRecords> {
-  const parseRecord = createRecordParser(layout, disabledSkipReasons);
+  const parseRecord = createRecordParser(table, layout, disabledSkipReasons);
   const records: CsvRecord[] = [];
   const skippedRows = [...table.skippedRows];
   let continuationLine = 0;

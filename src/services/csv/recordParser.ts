@@ -6,15 +6,9 @@ import {
 } from './cells/amountCell';
 import { createDateColumnParser, type DateCell } from './cells/dateCell';
 import { getCells, type AmountColumn, type ColumnLayout } from './columnLayout';
-import { memoize } from './memoize';
-import type {
-  ColumnRole,
-  CsvRow,
-  OptionalSkipReason,
-  SkipReason,
-} from './types';
-import { normalizeKeyword } from './vocabulary/keywords';
-import { ROW_MARKERS } from './vocabulary/rowMarkers';
+import { createMarkerFinder } from './markerFinder';
+import { createShiftDetector } from './shiftedCells';
+import type { CsvRow, CsvTable, OptionalSkipReason, SkipReason } from './types';
 import { FLAGS_BY_WORD, ROW_TYPES_BY_WORD } from './vocabulary/typeWords';
 
 /** A row with a date and an amount, whose meaning may depend on answers. */
@@ -35,30 +29,16 @@ export interface CsvRecord {
 const EMPTY_AMOUNT_PATTERN = /^[\s$€£¥₩–—-]*$/;
 
 export function createRecordParser(
+  table: CsvTable,
   layout: ColumnLayout,
   disabledSkipReasons: OptionalSkipReason[],
 ): (row: CsvRow) => CsvRecord | SkipReason {
   const parseDate = createDateColumnParser(layout.dateSamples);
-  const getKeyword = memoize(normalizeKeyword);
-
-  function getFlag(row: CsvRow, role: ColumnRole): boolean | undefined {
-    return FLAGS_BY_WORD.get(getKeyword(layout.getCell(row, role)));
-  }
-
-  function findMarker(row: CsvRow, typeWord: string): SkipReason | undefined {
-    const reasons = layout.isOwnExport ? [] : listTextMarkers(row, layout);
-    const isTransferType = ROW_TYPES_BY_WORD.get(typeWord) === 'transfer';
-    if (isTransferType || getFlag(row, 'transferFlag')) {
-      reasons.unshift('transfer');
-    }
-    if (getFlag(row, 'excludedFlag')) {
-      reasons.push('excluded');
-    }
-    return disabledSkipReasons.includes(reasons[0]) ? undefined : reasons[0];
-  }
+  const findMarker = createMarkerFinder(table.rows, layout);
+  const hasShiftedCells = createShiftDetector(table, layout);
 
   function getStatedType(row: CsvRow, typeWord: string): EntryType | undefined {
-    const isIncome = getFlag(row, 'incomeFlag');
+    const isIncome = FLAGS_BY_WORD.get(layout.getKeyword(row, 'incomeFlag'));
     if (isIncome !== undefined) {
       return isIncome ? 'income' : 'expense';
     }
@@ -67,10 +47,12 @@ export function createRecordParser(
   }
 
   return row => {
-    const typeWord = getKeyword(layout.getCell(row, 'type'));
-    const marker = findMarker(row, typeWord);
-    if (marker || hasShiftedCells(row, layout)) {
-      return marker ?? 'fieldCountMismatch';
+    const marker = findMarker(row);
+    if (marker && !disabledSkipReasons.includes(marker)) {
+      return marker;
+    }
+    if (hasShiftedCells(row)) {
+      return 'fieldCountMismatch';
     }
     const dateText = layout.getCell(row, 'date');
     const date = parseDate(dateText);
@@ -82,6 +64,7 @@ export function createRecordParser(
       return amountResult;
     }
     const { amount, column } = amountResult;
+    const typeWord = layout.getKeyword(row, 'type');
     const hasTwoAmountColumns = layout.amountColumns.length > 1;
     return {
       row,
@@ -99,23 +82,6 @@ export function createRecordParser(
       noteParts: getCells(row, layout.indexes.note),
     };
   };
-}
-
-function listTextMarkers(
-  row: CsvRow,
-  layout: ColumnLayout,
-): OptionalSkipReason[] {
-  return ROW_MARKERS.filter(({ scope, pattern }) =>
-    layout.indexes[scope].some(index => pattern.test(row.cells[index] ?? '')),
-  ).map(marker => marker.reason);
-}
-
-/** True when a missing field has moved a number into a text column. */
-function hasShiftedCells(row: CsvRow, { indexes }: ColumnLayout): boolean {
-  return (
-    row.cells.length < indexes.anyCell.length &&
-    getCells(row, [...indexes.note, ...indexes.tags]).some(parseAmountCell)
-  );
 }
 
 /** Finds the only amount of `row` that is not empty or zero. */

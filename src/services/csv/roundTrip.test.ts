@@ -97,6 +97,19 @@ it('imports any exported ledger unchanged', async () => {
   await fc.assert(property, { seed: 1, numRuns: 50 });
 });
 
+it('imports a last entry without text that equals the sum of the others', async () => {
+  const book = buildBook();
+  const entries = [
+    { note: 'Tea', amountMinor: 500 },
+    { note: 'Bus', amountMinor: 500 },
+    { note: '', amountMinor: 1000 },
+  ].map(fields => buildEntry({ ...fields, bookId: book.id }));
+
+  const plan = await planImport(await exportLedger([book], entries));
+
+  expect(plan.amounts).toEqual([-500, -500, -1000]);
+});
+
 it('keeps two books with the same name and currency apart', async () => {
   const name = 'A name of thirty characters ..';
   const books = [buildBook({ name }), buildBook({ name })];

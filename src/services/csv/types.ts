@@ -55,6 +55,7 @@ export interface CsvColumn {
 }
 
 export interface CsvTable {
+  delimiter: string;
   columns: CsvColumn[];
   rows: CsvRow[];
   /** Rows that no column mapping can make readable. */

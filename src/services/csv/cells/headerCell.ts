@@ -15,9 +15,9 @@ export function parseHeaderCell(cell: string): HeaderCell {
   const words = normalizeKeyword(cell).split(' ');
   const mark = words.find(word => listCurrencyCodes(word).length > 0);
   if (mark === undefined) {
-    return { keyword: words.join(' '), currencyMark: '' };
+    return { keyword: joinWords(words), currencyMark: '' };
   }
-  const name = words.filter(word => word !== mark).join(' ');
+  const name = joinWords(words.filter(word => word !== mark));
   return {
     keyword: listRoles(name).length > 0 ? name : name.replace(/ in$/, ''),
     currencyMark: mark.toUpperCase(),
@@ -27,6 +27,11 @@ export function parseHeaderCell(cell: string): HeaderCell {
 /** Lists the roles whose header names include the one in `cell`. */
 export function listHeaderRoles(cell: string): ColumnRole[] {
   return listRoles(parseHeaderCell(cell).keyword);
+}
+
+/** Korean compounds are written with or without spaces. */
+function joinWords(words: string[]): string {
+  return words.join(' ').replace(/([가-힣]) (?=[가-힣])/g, '$1');
 }
 
 function listRoles(keyword: string): ColumnRole[] {

@@ -48,7 +48,12 @@ export async function findTable(parsed: ParsedRows): Promise<CsvTable> {
       }
     }
   });
-  return { columns: describeColumns(names, rows), rows, skippedRows };
+  return {
+    ...parsed,
+    columns: describeColumns(names, rows),
+    rows,
+    skippedRows,
+  };
 }
 
 /** Returns -1 for a file without a header. */

@@ -6,7 +6,7 @@ import { CsvFileError } from './CsvFileError';
 import { detectDialect, type Dialect } from './detectDialect';
 import { isDataRow, SAMPLE_ROW_COUNT } from './rowShapes';
 
-export type ParsedRows = Pick<CsvTable, 'rows' | 'skippedRows'>;
+export type ParsedRows = Omit<CsvTable, 'columns'>;
 
 interface Segment {
   /** The source text of one row, with its line end. */
@@ -24,7 +24,11 @@ export async function parseRows(fileText: string): Promise<ParsedRows> {
   // Concatenated files have a byte order mark before each header.
   const text = fileText.replace(/^\uFEFF+/gm, '');
   const dialect = detectDialect(text.slice(0, CHUNK_LENGTH));
-  const parsed: ParsedRows = { rows: [], skippedRows: [] };
+  const parsed: ParsedRows = {
+    delimiter: dialect.delimiter,
+    rows: [],
+    skippedRows: [],
+  };
   let offset = 0;
   let line = 1;
   while (offset < text.length) {

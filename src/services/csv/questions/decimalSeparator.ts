@@ -43,33 +43,43 @@ function detectSeparator(
     return undefined;
   }
   // Some apps group with the same character: "1.750" beside "12.5". Three
-  // decimals are accepted only when an unambiguous amount has them too.
-  const longFractionEvidence = evidence.filter(
-    (_, index) =>
-      records[index].amount.readings[separator].scale >= GROUP_LENGTH,
+  // decimals need a currency or an unambiguous amount that has them too.
+  const longFractionRecords = records.filter(
+    record =>
+      record.amount.readings[separator].scale >= GROUP_LENGTH &&
+      findFractionDigits(record, context) !== GROUP_LENGTH,
   );
-  return longFractionEvidence.length === 0 ||
-    longFractionEvidence.includes(separator)
+  return longFractionRecords.length === 0 ||
+    longFractionRecords.some(
+      record => getEvidence(record, context) === separator,
+    )
     ? separator
     : undefined;
+}
+
+function findFractionDigits(
+  record: CsvRecord,
+  { resolveCurrency }: SeparatorContext,
+): number | undefined {
+  const { code } = resolveCurrency(record);
+  return code === undefined ? undefined : getFractionDigits(code);
 }
 
 /** Returns the separator that the amount or currency of `record` implies. */
 function getEvidence(
   record: CsvRecord,
-  { resolveCurrency, isOwnExport }: SeparatorContext,
+  context: SeparatorContext,
 ): DecimalSeparator | null {
   const { amount } = record;
-  const code = isAmbiguousAmount(amount) && resolveCurrency(record).code;
-  if (!code) {
+  if (!isAmbiguousAmount(amount)) {
     return amount.impliedSeparator;
   }
   const hasPoint = amount.readings.point.scale > amount.readings.comma.scale;
-  const fractionDigits = getFractionDigits(code);
+  const fractionDigits = findFractionDigits(record, context);
   if (fractionDigits === 0) {
     return hasPoint ? 'comma' : 'point';
   }
-  if (fractionDigits === GROUP_LENGTH && isOwnExport) {
+  if (fractionDigits === GROUP_LENGTH && context.isOwnExport) {
     return hasPoint ? 'point' : 'comma';
   }
   return null;

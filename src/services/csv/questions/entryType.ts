@@ -1,6 +1,7 @@
 import type { EntryType } from '../../../domain/types';
 import type { CsvRecord } from '../recordParser';
 import type { Answers, Question, ReversalSign, RowType } from '../types';
+import { CARD_PAYMENT_PATTERN } from '../vocabulary/rowMarkers';
 
 /**
  * A card statement has many unsigned purchases and a few negative payments.
@@ -36,23 +37,27 @@ export function listTypeQuestions(
   answers: Answers,
 ): Question[] {
   return [
-    ...listSignQuestions(
-      records.filter(record => !record.declaredType),
-      answers,
-    ),
+    ...listSignQuestions(records, answers),
     ...ENTRY_TYPES.flatMap(type =>
       listReversalQuestions(records, type, answers),
     ),
   ];
 }
 
-/** Covers `records` that state no type, or state it in an unknown word. */
-function listSignQuestions(records: CsvRecord[], answers: Answers): Question[] {
+/** Covers the records that state no type, or state it in an unknown word. */
+function listSignQuestions(
+  allRecords: CsvRecord[],
+  answers: Answers,
+): Question[] {
+  const records = allRecords.filter(record => !record.declaredType);
   const negatives = records.filter(isNegative);
   const unsigned = records.filter(({ amount }) => amount.sign === 'unsigned');
   const hasPlusSigns = negatives.length + unsigned.length < records.length;
+  const areExpensesUnsigned = hasUnsignedExpenseRows(allRecords);
   const isSignedColumn =
-    !hasPlusSigns && unsigned.length < negatives.length * CARD_STATEMENT_RATIO;
+    !hasPlusSigns &&
+    !areExpensesUnsigned &&
+    !mayBeCardStatement(unsigned, negatives);
 
   const questions = isSignedColumn ? [] : listWordQuestions(unsigned, answers);
   const example = unsigned.find(record => isSignedColumn || !record.typeWord);
@@ -61,9 +66,9 @@ function listSignQuestions(records: CsvRecord[], answers: Answers): Question[] {
     const answer = answers.unsignedType ?? detectedType;
     questions.push(buildQuestion('unsignedType', ENTRY_TYPES, answer, example));
   }
-  const hasUnsignedExpenses = questions.some(
-    question => question.answer === 'expense',
-  );
+  const hasUnsignedExpenses =
+    areExpensesUnsigned ||
+    questions.some(question => question.answer === 'expense');
   if (hasUnsignedExpenses && negatives.length > 0) {
     const answer = answers.negativeType;
     questions.push(
@@ -71,6 +76,25 @@ function listSignQuestions(records: CsvRecord[], answers: Answers): Question[] {
     );
   }
   return questions;
+}
+
+/** True when most of the rows that are marked as expenses have no minus sign. */
+function hasUnsignedExpenseRows(records: CsvRecord[]): boolean {
+  const expenses = records.filter(record => record.declaredType === 'expense');
+  return expenses.filter(isNegative).length < expenses.length / 2;
+}
+
+function mayBeCardStatement(
+  unsigned: CsvRecord[],
+  negatives: CsvRecord[],
+): boolean {
+  return (
+    unsigned.length >= negatives.length * CARD_STATEMENT_RATIO ||
+    (unsigned.length >= negatives.length &&
+      negatives.some(({ noteParts }) =>
+        CARD_PAYMENT_PATTERN.test(noteParts.join()),
+      ))
+  );
 }
 
 function listWordQuestions(records: CsvRecord[], answers: Answers): Question[] {

@@ -79,6 +79,10 @@ describe('decimal separator', () => {
       [-175, -25],
     ],
     [['-12,000;;KRW'], [-12000]],
+    [
+      ['-1.250;;KWD', '-12.50'],
+      [-1250, -1250],
+    ],
   ])('is settled by %j', async (rows, expectedAmounts) => {
     expect((await planImport(buildAmountFile(rows))).amounts).toEqual(
       expectedAmounts,
@@ -114,9 +118,20 @@ describe('entry type', () => {
       ['10;Expense', '-5;Expense'],
       'expenseReversal',
     ],
+    ['purchases are unsigned', ['10;Purchase', '-5;Payment'], 'negativeType'],
     ['all income is negative', ['10;Expense', '-5;Income'], 'incomeReversal'],
   ])('is asked when %s', async (_description, rows, key) => {
     expect((await getOpenQuestion(buildAmountFile(rows))).key).toBe(key);
+  });
+
+  it('is asked when a negative row is a payment to the card', async () => {
+    const question = await getOpenQuestion([
+      'Date,Description,Amount',
+      '2026-10-01,BAKERY,5.40',
+      '2026-10-02,ONLINE PAYMENT - THANK YOU,-500.00',
+    ]);
+
+    expect(question.key).toBe('unsignedType');
   });
 
   it('asks about negative amounts once unsigned ones are expenses', async () => {

@@ -19,6 +19,7 @@ const CODES_BY_SYMBOL = new Map(
     R$: 'BRL',
     '€': 'EUR',
     EURO: 'EUR',
+    EUROS: 'EUR',
     '£': 'GBP',
     'E£': 'EGP',
     '¥': 'JPY CNY',
@@ -26,6 +27,8 @@ const CODES_BY_SYMBOL = new Map(
     元: 'CNY TWD',
     '₩': 'KRW',
     원: 'KRW',
+    // The Korean and Japanese legacy encodings store ₩ and ¥ as a backslash.
+    '\\': 'KRW JPY',
     '₹': 'INR',
     RS: 'INR PKR LKR NPR MUR',
     '₽': 'RUB',

@@ -14,7 +14,7 @@ function buildCellPattern(...alternatives: string[]): RegExp {
 }
 
 const TOTAL_WORDS =
-  '(?:grand |net |sub-?|monthly )?totals?|sum|balance|saldo|insgesamt|' +
+  '(?:grand |net |sub-?|monthly )?totals?|sum|balance|saldo|solde|insgesamt|' +
   '(?:gesamt|zwischen|monats)?summe|gesamt(?:betrag)?|(?:총 ?)?합계|소계|총계|총액';
 
 const TOTAL_QUALIFIERS = [
@@ -23,6 +23,14 @@ const TOTAL_QUALIFIERS = [
   '(?:19|20)\\d\\d년?|\\d{1,2}월',
   ...MONTHS_BY_NAME.keys(),
 ].join('|');
+
+export const TOTAL_LABEL_PATTERN = buildCellPattern(
+  `(?:(?:${TOTAL_QUALIFIERS}) ?)*(?:${TOTAL_WORDS})(?: (?:${TOTAL_QUALIFIERS}))*`,
+);
+
+/** How a card issuer describes a payment that it has received. */
+export const CARD_PAYMENT_PATTERN =
+  /payment\W+thank you|payment received|zahlung\S* erhalten/i;
 
 /** Texts that mark a row as something other than income or an expense. */
 export const ROW_MARKERS: RowMarker[] = [
@@ -34,6 +42,7 @@ export const ROW_MARKERS: RowMarker[] = [
       'transfer[ -](?:in|out)',
       "(?:to|from) '.+'",
       'credit card payment',
+      'transfer for cash spending',
       'umbuchung',
       '(?:내계좌)?이체',
     ),
@@ -58,12 +67,14 @@ export const ROW_MARKERS: RowMarker[] = [
   },
   {
     reason: 'balanceCorrection',
-    scope: 'note',
+    scope: 'anyCell',
     pattern: buildCellPattern(
       '(?:starting|opening|beginning|closing|ending) balance(?: as of .+)?',
       'balance (?:brought|carried) forward',
       '(?:reconciliation|manual) balance adjustment',
-      '(?:anfangs|end)saldo',
+      '(?:anfangs|end)(?:saldo|bestand)|(?:alter|neuer) kontostand',
+      'übertrag (?:aus |vom )?vormonat',
+      '(?:ancien|nouveau) solde|solde (?:initial|final|précédent)',
       '(?:전월 ?)?이월',
     ),
   },
@@ -72,14 +83,7 @@ export const ROW_MARKERS: RowMarker[] = [
     scope: 'unused',
     pattern: buildCellPattern(
       'declined|denied|failed|reverted|cancell?ed',
-      'abgelehnt|storniert',
-    ),
-  },
-  {
-    reason: 'total',
-    scope: 'anyCell',
-    pattern: buildCellPattern(
-      `(?:(?:${TOTAL_QUALIFIERS}) ?)*(?:${TOTAL_WORDS})(?: (?:${TOTAL_QUALIFIERS}))*`,
+      'abgelehnt|storniert|(?:승인|전체)?취소|annulée?|refusée?',
     ),
   },
 ];
@@ -89,6 +93,8 @@ export const PLACEHOLDER_TAG_NAMES = new Set([
   'inflow',
   'ready_to_assign',
   'to_be_budgeted',
+  'available_this_month',
+  'available_next_month',
   'uncategorized',
   'uncategorised',
   'null',

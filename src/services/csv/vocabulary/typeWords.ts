@@ -5,12 +5,14 @@ const TYPE_WORDS: [RowType, string][] = [
   [
     'expense',
     `expense, expenses, exp, debit, dr, withdrawal, outflow, out, -, ausgabe,
-     ausgaben, ausgang, soll, belastung, lastschrift, 지출, 출금, af`,
+     ausgaben, ausgang, soll, belastung, lastschrift, s, 지출, 출금, af, purchase,
+     débit, dépense, dépenses`,
   ],
   [
     'income',
     `income, inc, credit, cr, deposit, inflow, in, +, einnahme, einnahmen,
-     eingang, haben, gutschrift, 수입, 입금, bij`,
+     eingang, haben, gutschrift, h, 수입, 입금, bij, crédit, recette, recettes,
+     revenu, revenus`,
   ],
   [
     'transfer',
@@ -26,12 +28,17 @@ export const ROW_TYPES_BY_WORD = new Map(
   ),
 );
 
+/** Beside one of these, "credit" and "debit" are payment methods. */
+export const CASH_WORDS = parseKeywords('cash, bar, bargeld, 현금, espèces');
+
 /** A spreadsheet translates "true" and "false" when it saves a file. */
 export const FLAGS_BY_WORD = new Map([
   ['true', true],
   ['yes', true],
   ['wahr', true],
+  ['vrai', true],
   ['false', false],
   ['no', false],
   ['falsch', false],
+  ['faux', false],
 ]);
