@@ -8,10 +8,13 @@ import formatOneJson from './fixtures/backup-format-1.json';
 
 /**
  * Returns a copy of the format 1 fixture: 2 books, 3 entries, 4 tags of which
- * one is unused, 2 budgets and a paused rule.
+ * one is unused, 2 budgets and a paused rule. Optional fields that the fixture
+ * omits have their defaults.
  */
 export function buildBackupJson(overrides = {}) {
-  return { ...JSON.parse(JSON.stringify(formatOneJson)), ...overrides };
+  const json = JSON.parse(JSON.stringify(formatOneJson));
+  json.recurringRules[0].lastPostedDate = null;
+  return { ...json, ...overrides };
 }
 
 export function encodeJson(json) {

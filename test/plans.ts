@@ -27,6 +27,7 @@ export function buildRule({ nextDate = '2026-11-01', ...overrides } = {}) {
     frequency: 'monthly',
     anchorDate: nextDate,
     nextDate,
+    lastPostedDate: null,
     isPaused: false,
     ...overrides,
   };

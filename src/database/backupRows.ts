@@ -57,6 +57,7 @@ const QUERIES: Record<BackupArrayName, BackupQuery> = {
         FROM recurring_rule_tag WHERE rule_id = recurring_rule.id
       )),
       'frequency', frequency, 'anchorDate', anchor_date, 'nextDate', next_date,
+      'lastPostedDate', last_posted_date,
       'isPaused', json(iif(is_paused, 'true', 'false')), ${TIMESTAMPS_SQL}`,
   },
 };

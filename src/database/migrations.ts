@@ -86,6 +86,11 @@ const createPlanningTables: Migration = [
     is_recurring INTEGER NOT NULL DEFAULT 0 CHECK (is_recurring IN (0, 1))`,
 ];
 
+const addLastPostedDate: Migration = [
+  `ALTER TABLE recurring_rule ADD COLUMN
+    last_posted_date TEXT CHECK (last_posted_date IS date(last_posted_date))`,
+];
+
 /**
  * `PRAGMA user_version` counts the applied migrations. Append new ones; never
  * edit or reorder a released one.
@@ -93,4 +98,5 @@ const createPlanningTables: Migration = [
 export const MIGRATIONS: readonly Migration[] = [
   createLedgerTables,
   createPlanningTables,
+  addLastPostedDate,
 ];

@@ -26,6 +26,7 @@ async function selectRules(
        'frequency', frequency,
        'anchorDate', anchor_date,
        'nextDate', next_date,
+       'lastPostedDate', last_posted_date,
        'isPaused', json(iif(is_paused, 'true', 'false'))
      ) AS ruleJson
      FROM recurring_rule WHERE ${conditionSql}
@@ -65,12 +66,14 @@ export async function upsertRecurringRule(
 ): Promise<void> {
   await transaction.execute(
     `INSERT INTO recurring_rule (uuid, book_id, type, amount_minor, note,
-       frequency, anchor_date, next_date, is_paused, created_at, updated_at)
-     VALUES (?, ${BOOK_KEY_SQL}, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+       frequency, anchor_date, next_date, last_posted_date, is_paused,
+       created_at, updated_at)
+     VALUES (?, ${BOOK_KEY_SQL}, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
      ON CONFLICT (uuid) DO UPDATE SET
        type = excluded.type, amount_minor = excluded.amount_minor,
        note = excluded.note, frequency = excluded.frequency,
        anchor_date = excluded.anchor_date, next_date = excluded.next_date,
+       last_posted_date = excluded.last_posted_date,
        is_paused = excluded.is_paused, updated_at = excluded.updated_at`,
     [
       rule.id,
@@ -81,6 +84,7 @@ export async function upsertRecurringRule(
       rule.frequency,
       rule.anchorDate,
       rule.nextDate,
+      rule.lastPostedDate,
       Number(rule.isPaused),
       transaction.timestamp,
       transaction.timestamp,

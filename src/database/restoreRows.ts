@@ -129,6 +129,7 @@ function createRecurringRuleLoads(
       frequency: rule => rule.frequency,
       anchor_date: rule => rule.anchorDate,
       next_date: rule => rule.nextDate,
+      last_posted_date: rule => rule.lastPostedDate,
       is_paused: rule => Number(rule.isPaused),
       created_at: rule => rule.createdAt,
       updated_at: rule => rule.updatedAt,

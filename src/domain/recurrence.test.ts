@@ -1,9 +1,9 @@
 import { buildRule } from '../../test/plans';
 import {
-  advanceSchedule,
   createScheduleAfter,
   getUpcomingTotals,
   listOccurrences,
+  recordPosting,
 } from './recurrence';
 
 describe('listOccurrences', () => {
@@ -33,11 +33,11 @@ describe('listOccurrences', () => {
   });
 });
 
-describe('advanceSchedule', () => {
+describe('recordPosting', () => {
   it('keeps the anchor across a gap of years', () => {
     const schedule = createScheduleAfter('monthly', '2027-01-31');
 
-    expect(advanceSchedule(schedule, '2031-02-28').nextDate).toBe('2031-03-31');
+    expect(recordPosting(schedule, '2031-02-28').nextDate).toBe('2031-03-31');
   });
 
   it('does not move nextDate backward', () => {
@@ -46,7 +46,7 @@ describe('advanceSchedule', () => {
       nextDate: '2026-11-01',
     });
 
-    expect(advanceSchedule(rule, '2026-03-15').nextDate).toBe('2026-11-01');
+    expect(recordPosting(rule, '2026-03-15').nextDate).toBe('2026-11-01');
   });
 });
 

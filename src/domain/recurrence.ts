@@ -11,7 +11,8 @@ import {
 import type { Frequency, LocalDate, RecurringRule, Totals } from './types';
 
 type Recurrence = Pick<RecurringRule, 'frequency' | 'anchorDate'>;
-export type Schedule = Recurrence & Pick<RecurringRule, 'nextDate'>;
+export type Schedule = Recurrence &
+  Pick<RecurringRule, 'nextDate' | 'lastPostedDate'>;
 
 /** The part of a schedule that the editor shows. */
 type ScheduleFields = Pick<Schedule, 'frequency' | 'nextDate'>;
@@ -54,17 +55,52 @@ function findOccurrenceIndex(recurrence: Recurrence, date: LocalDate): number {
   return getOccurrence(recurrence, index) < date ? index + 1 : index;
 }
 
+/** Returns a schedule whose first posting is on `anchorDate`. */
+export function createSchedule(
+  frequency: Frequency,
+  anchorDate: LocalDate,
+): Schedule {
+  return { frequency, anchorDate, nextDate: anchorDate, lastPostedDate: null };
+}
+
 /** Returns a schedule whose occurrence on `anchorDate` is already posted. */
 export function createScheduleAfter(
   frequency: Frequency,
   anchorDate: LocalDate,
 ): Schedule {
-  const recurrence = { frequency, anchorDate };
-  return { ...recurrence, nextDate: getOccurrence(recurrence, 1) };
+  return recordPosting(createSchedule(frequency, anchorDate), anchorDate);
+}
+
+/** Records an entry on `date`, and moves `nextDate` past it. */
+export function recordPosting<Rule extends Schedule>(
+  rule: Rule,
+  date: LocalDate,
+): Rule {
+  const isLatest = rule.lastPostedDate === null || rule.lastPostedDate < date;
+  return advanceSchedule(
+    isLatest ? { ...rule, lastPostedDate: date } : rule,
+    date,
+  );
+}
+
+/** Starts `schedule` after the last entry that `previousSchedule` posted. */
+export function skipPostedDates(
+  schedule: Schedule,
+  previousSchedule: Schedule,
+): Schedule {
+  const date =
+    previousSchedule.lastPostedDate ?? findPreviousOccurrence(previousSchedule);
+  return date === null ? schedule : recordPosting(schedule, date);
+}
+
+/** Substitutes for `lastPostedDate`, which a restored backup may omit. */
+function findPreviousOccurrence(schedule: Schedule): LocalDate | null {
+  const nextIndex = findOccurrenceIndex(schedule, schedule.nextDate);
+  return nextIndex === 0 ? null : getOccurrence(schedule, nextIndex - 1);
 }
 
 /** Moves `nextDate` past `endDate`. It never moves backward. */
-export function advanceSchedule<Rule extends Schedule>(
+function advanceSchedule<Rule extends Schedule>(
   rule: Rule,
   endDate: LocalDate,
 ): Rule {
@@ -135,12 +171,6 @@ export function applyScheduleEdit(
     nextDate < storedSchedule.nextDate;
   const schedule = isEditedOccurrencePosted
     ? createScheduleAfter(frequency, nextDate)
-    : { frequency, anchorDate: nextDate, nextDate };
-  const nextIndex = findOccurrenceIndex(
-    storedSchedule,
-    storedSchedule.nextDate,
-  );
-  return nextIndex === 0
-    ? schedule
-    : advanceSchedule(schedule, getOccurrence(storedSchedule, nextIndex - 1));
+    : createSchedule(frequency, nextDate);
+  return skipPostedDates(schedule, storedSchedule);
 }

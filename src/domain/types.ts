@@ -80,6 +80,8 @@ export interface RecurringRule {
   anchorDate: LocalDate;
   /** The earliest occurrence that has not been posted. */
   nextDate: LocalDate;
+  /** The date of the latest posted entry. Null when none is recorded. */
+  lastPostedDate: LocalDate | null;
   isPaused: boolean;
 }
 

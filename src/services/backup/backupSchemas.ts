@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 import { isCurrencyCode } from '../../domain/currencies';
 import { isValidLocalDate } from '../../domain/dates';
@@ -37,11 +38,15 @@ const note = createTextSchema(MAX_NOTE_LENGTH)
   .nullish()
   .transform(text => text ?? '');
 /** Stored in UTC, because timestamps are compared as text. */
-const timestamp = z.iso
-  .datetime({ offset: true, local: true, abort: true })
-  .overwrite(text =>
-    text.endsWith('Z') ? text : new Date(text).toISOString(),
-  );
+const timestamp = z.union([
+  z.iso.datetime(),
+  z
+    .string()
+    .regex(/^\d{4}-\d\d-\d\d[T ]\d\d:\d\d[\d:.]*(Z|[+-]\d\d(:?\d\d)?)?$/)
+    .transform(text => parseISO(text))
+    .pipe(z.date())
+    .transform(date => date.toISOString()),
+]);
 const rowTimestamps = { createdAt: timestamp, updatedAt: timestamp };
 /** The elements are validated later, in batches. */
 const rowArray = z.custom<unknown[]>(Array.isArray, 'must be an array');
@@ -114,6 +119,7 @@ export const recurringRuleSchema = z.object({
   frequency: z.enum(FREQUENCIES),
   anchorDate: localDate,
   nextDate: localDate,
+  lastPostedDate: localDate.nullable().default(null),
   isPaused: z.boolean(),
   ...rowTimestamps,
 });

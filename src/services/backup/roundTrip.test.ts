@@ -73,6 +73,7 @@ const ledgerArbitrary = createRowsArbitrary(
       frequency: fc.constantFrom(...FREQUENCIES),
       anchorDate: localDate,
       nextDate: localDate,
+      lastPostedDate: fc.option(localDate),
       isPaused: fc.boolean(),
     }),
   });

@@ -66,6 +66,7 @@ describe('a row', () => {
     ['budgets', 'bookId', 'missing'],
     ['budgets', 'tagId', 'missing'],
     ['recurringRules', 'bookId', 'missing'],
+    ['recurringRules', 'lastPostedDate', '2026-02-30'],
     ['recurringRules', 'frequency', 'hourly'],
     ['recurringRules', 'tagIds', ['missing']],
     ['recurringRules', 'tagIds', ['tag-food', 'tag-food']],
@@ -80,12 +81,7 @@ describe('a row', () => {
     ['entries', 'note', null, ''],
     ['entries', 'note', 'a\0b', 'ab'],
     ['entries', 'isRecurring', undefined, false],
-    [
-      'entries',
-      'createdAt',
-      '2026-10-19T14:30:00+02:00',
-      '2026-10-19T12:30:00.000Z',
-    ],
+    ['recurringRules', 'lastPostedDate', undefined, null],
     ['books', 'name', '🍜'.repeat(30), '🍜'.repeat(30)],
     ['tags', 'name', '#Food', 'food'],
   ])(
@@ -98,6 +94,19 @@ describe('a row', () => {
       expect(backup[arrayName][0][fieldName]).toBe(expected);
     },
   );
+
+  it.each([
+    '2026-10-19T14:30:00+02:00',
+    '2026-10-19T14:30:00.000000+0200',
+    '2026-10-19 12:30:00+00',
+    '2026-10-19 21:30:00',
+  ])('read in Tokyo has its timestamp %s in UTC', async text => {
+    const json = buildJsonWithField('entries', 'createdAt', text);
+
+    const { entries } = await validateBackup(json);
+
+    expect(entries[0].createdAt).toBe('2026-10-19T12:30:00.000Z');
+  });
 
   it.each([
     'books',

@@ -71,6 +71,29 @@ describe('saveRepeatingEntry', () => {
     ]);
   });
 
+  it('posts a new entry with a future date on that date', async () => {
+    const context = await createPlanContext();
+
+    await saveRepeatingEntry(context, {
+      entry: buildEntry({ date: '2026-10-28' }),
+      frequency: 'monthly',
+    });
+
+    expect(await postOnDate(context, '2026-10-27')).toEqual([]);
+    expect(await postOnDate(context, '2026-10-28')).toEqual(['2026-10-28']);
+  });
+
+  it('skips the posted dates when the clock has moved back', async () => {
+    const context = await createPlanContext();
+    await saveRepeatingEntry(context, monthlyEntry);
+    const expectedDates = await postOnDate(context, '2026-10-31');
+    setClockDate(context, '2026-10-30');
+
+    await saveRepeatingEntry(context, { entry, frequency: 'daily' });
+
+    expect(await postOnDate(context, '2026-10-31')).toEqual(expectedDates);
+  });
+
   it('repeats a stored entry from today', async () => {
     const context = await createPlanContext({ entries: [entry] });
 
@@ -150,6 +173,22 @@ describe('saveRecurringRule', () => {
     await editRule(context, rule, { nextDate: '2026-09-15' });
 
     expect(await postOnDate(context, '2026-11-30')).toEqual(['2026-11-15']);
+  });
+
+  it('skips the posted period after an earlier change of nextDate', async () => {
+    const context = await createPlanContext({ rules: [rule] });
+    await postOnDate(context, '2026-12-31');
+
+    for (const nextDate of ['2027-02-05', '2026-11-30']) {
+      const [storedRule] = await listRules(context);
+      await editRule(context, storedRule, { nextDate });
+    }
+
+    expect(await postOnDate(context, '2027-01-30')).toEqual([
+      '2026-11-30',
+      '2026-12-31',
+      '2027-01-30',
+    ]);
   });
 
   it('keeps a paused rule paused', async () => {

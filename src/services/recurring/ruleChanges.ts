@@ -1,4 +1,4 @@
-import type { Database, SqlReader } from '../../database/database';
+import type { Database } from '../../database/database';
 import { upsertEntries, type EntryInput } from '../../database/entries';
 import { findEntry } from '../../database/findEntry';
 import {
@@ -7,10 +7,11 @@ import {
 } from '../../database/recurringRules';
 import { toLocalDate } from '../../domain/dates';
 import {
-  advanceSchedule,
   applyScheduleEdit,
+  createSchedule,
   createScheduleAfter,
   skipPastOccurrences,
+  skipPostedDates,
   type Schedule,
 } from '../../domain/recurrence';
 import type { Frequency, LocalDate, RecurringRule } from '../../domain/types';
@@ -31,8 +32,9 @@ export interface RuleEdit {
 }
 
 /**
- * Saves `entry` as the first occurrence of a rule. The rule takes the entry's
- * id, so a repeated call updates it instead of creating a second rule.
+ * Saves a rule whose first occurrence is `entry`. A new entry dated after today
+ * is left for the rule to post. The rule takes the entry's id, so a repeated
+ * call updates it instead of creating a second rule.
  */
 export function saveRepeatingEntry(
   { database, platform }: ServiceContext,
@@ -41,8 +43,15 @@ export function saveRepeatingEntry(
   const { entry } = repeatingEntry;
   const today = toLocalDate(platform.clock.getNow());
   return database.runTransaction(async transaction => {
-    const schedule = await getEntrySchedule(transaction, repeatingEntry, today);
-    await upsertEntries(transaction, [{ ...entry, isRecurring: true }]);
+    const storedEntry = await findEntry(transaction, entry.id);
+    const storedRule = await findRecurringRule(transaction, entry.id);
+    if (storedEntry || (!storedRule && entry.date <= today)) {
+      await upsertEntries(transaction, [{ ...entry, isRecurring: true }]);
+    }
+    const schedule =
+      storedEntry || storedRule
+        ? getStoredEntrySchedule(repeatingEntry, storedRule, today)
+        : getNewEntrySchedule(repeatingEntry, today);
     await upsertRecurringRule(transaction, {
       ...schedule,
       ...entry,
@@ -85,26 +94,34 @@ export function resumeRecurringRule(
   );
 }
 
-/**
- * A new entry repeats from its own date, even a past one. A stored entry
- * repeats from today, because the user has already recorded the time between.
- */
-async function getEntrySchedule(
-  reader: SqlReader,
+/** Repeats from the entry's own date, even a past one. */
+function getNewEntrySchedule(
   { entry, frequency }: RepeatingEntry,
   today: LocalDate,
-): Promise<Schedule> {
-  const schedule = createScheduleAfter(frequency, entry.date);
-  const storedRule = await findRecurringRule(reader, entry.id);
-  if (storedRule) {
-    const isRepeatedSave =
-      !storedRule.isPaused &&
-      storedRule.frequency === frequency &&
-      storedRule.anchorDate === entry.date;
-    return isRepeatedSave ? storedRule : advanceSchedule(schedule, today);
+): Schedule {
+  return entry.date <= today
+    ? createScheduleAfter(frequency, entry.date)
+    : createSchedule(frequency, entry.date);
+}
+
+/** Repeats from today, because the user has recorded the time before it. */
+function getStoredEntrySchedule(
+  { entry, frequency }: RepeatingEntry,
+  storedRule: RecurringRule | undefined,
+  today: LocalDate,
+): Schedule {
+  const schedule = skipPastOccurrences(
+    createScheduleAfter(frequency, entry.date),
+    today,
+  );
+  if (!storedRule) {
+    return schedule;
   }
-  const storedEntry = await findEntry(reader, entry.id);
-  return storedEntry ? skipPastOccurrences(schedule, today) : schedule;
+  const isRepeatedSave =
+    !storedRule.isPaused &&
+    storedRule.frequency === frequency &&
+    storedRule.anchorDate === entry.date;
+  return isRepeatedSave ? storedRule : skipPostedDates(schedule, storedRule);
 }
 
 function updateRule(
