@@ -25,15 +25,14 @@ export function useExportEntryCount({
 }
 
 /** Writes the file, then opens the share sheet. */
-export function useExportCsv(): ProgressMutation<
-  ShareResult,
-  ExportFilter & { fileName: string }
-> {
+export function useExportCsv(
+  onErrorAfterUnmount: () => void,
+): ProgressMutation<ShareResult, ExportFilter & { fileName: string }> {
   const context = useServiceContext();
   const { fileSystem, fileDialogs } = context.platform;
   return useProgressMutation(async (onProgress, { fileName, ...filter }) => {
     const path = await createExportPath(fileSystem, fileName);
     await exportCsv(context, filter, path, onProgress);
     return fileDialogs.shareFile(path, 'text/csv');
-  });
+  }, onErrorAfterUnmount);
 }

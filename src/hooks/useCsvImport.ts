@@ -1,8 +1,6 @@
 import {
   keepPreviousData,
-  useMutation,
   useQuery,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { createId } from '../domain/ids';
@@ -23,7 +21,6 @@ import {
   useProgressMutation,
   type ProgressMutation,
 } from './useProgressMutation';
-import { useRunExternalTask } from './useRunExternalTask';
 import { usePlatform, useServiceContext } from './useServiceContext';
 
 export interface CsvFile extends PickedFile {
@@ -31,18 +28,15 @@ export interface CsvFile extends PickedFile {
   id: string;
 }
 
-/** The automatic backup's share of the import's progress. */
-const BACKUP_PROGRESS_SHARE = 0.25;
+/** The automatic backup's fraction of the import's progress. */
+const BACKUP_FRACTION = 0.25;
 
-/** Calls `onPick` unless the user cancels. */
-export function usePickCsvFile(
-  onPick: (file: CsvFile) => void,
-): UseMutationResult<PickedFile | null, Error, void> {
+/** Its result is null when the user cancels. */
+export function usePickCsvFile(): ProgressMutation<CsvFile | null, void> {
   const { fileDialogs } = usePlatform();
-  const runExternalTask = useRunExternalTask();
-  return useMutation({
-    mutationFn: () => runExternalTask(() => fileDialogs.pickFile()),
-    onSuccess: file => file && onPick({ ...file, id: createId() }),
+  return useProgressMutation(async () => {
+    const file = await fileDialogs.pickFile();
+    return file && { ...file, id: createId() };
   });
 }
 
@@ -76,12 +70,12 @@ export function useCsvAnalysis(
 export function useImportCsv(): ProgressMutation<ImportPlan, ImportPlan> {
   const context = useServiceContext();
   return useProgressMutation(async (onProgress, plan) => {
-    const onWriteProgress = scaleProgress(onProgress, BACKUP_PROGRESS_SHARE, 1);
+    const onWriteProgress = scaleProgress(onProgress, BACKUP_FRACTION, 1);
     await runWithAutomaticBackup(
       context,
       'csvImport',
       () => importCsv(context.database, plan, onWriteProgress),
-      { onProgress: scaleProgress(onProgress, 0, BACKUP_PROGRESS_SHARE) },
+      { onProgress: scaleProgress(onProgress, 0, BACKUP_FRACTION) },
     );
     return plan;
   });

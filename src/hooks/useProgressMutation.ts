@@ -1,5 +1,5 @@
 import { notifyManager, useMutation } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ProgressListener } from '../domain/types';
 import { useFormatter } from './useFormatter';
 
@@ -15,20 +15,39 @@ export interface ProgressMutation<Result, Input> {
   error: Error | null;
 }
 
-/** A mutation for a long `operation` that reports its progress. */
+export const PROGRESS_MUTATION_KEY = ['progressMutation'];
+
+/**
+ * A mutation for an `operation` that takes long or leaves the app. If the app
+ * locks meanwhile, unlocking returns to the same screen instead of Home.
+ */
 export function useProgressMutation<Result, Input = void>(
   operation: (onProgress: ProgressListener, input: Input) => Promise<Result>,
+  onErrorAfterUnmount?: () => void,
 ): ProgressMutation<Result, Input> {
   const { formatPercent } = useFormatter();
   const [percentage, setPercentage] = useState(0);
   // `isPending` changes a render later, too late to stop a double tap.
   const isRunning = useRef(false);
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
   // Scheduled like the mutation's own updates, so the two arrive in order.
   const reportProgress = notifyManager.batchCalls((fraction: number) =>
     setPercentage(Math.round(fraction * 100)),
   );
   const mutation = useMutation({
+    mutationKey: PROGRESS_MUTATION_KEY,
     mutationFn: (input: Input) => operation(reportProgress, input),
+    onError() {
+      if (!isMounted.current) {
+        onErrorAfterUnmount?.();
+      }
+    },
     onSettled() {
       isRunning.current = false;
     },

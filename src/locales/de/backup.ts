@@ -1,7 +1,5 @@
 export const backup = {
-  title: 'Backup',
   lastBackup: 'Letztes Backup',
-  never: 'Noch keins',
   neverHint: 'Deine Bücher sind nur auf diesem Handy',
   daysAgo_one: 'Vor {{count, number}} Tag',
   daysAgo_other: 'Vor {{count, number}} Tagen',
@@ -52,7 +50,6 @@ export const backup = {
     },
   },
   restore: {
-    title: 'Wiederherstellen',
     fromFile: 'Aus einer Datei wiederherstellen',
     fromFileHint: 'Du siehst eine Vorschau, bevor sich etwas ändert.',
     chooseFile: 'Datei wählen',
@@ -74,7 +71,8 @@ export const backup = {
       '{{label}}: {{phoneText}} auf diesem Handy, {{backupText}} im Backup',
     fewer: '{{missingCount, number}} weniger',
     warning: 'Das ersetzt alle Daten auf diesem Handy',
-    warningHint: 'Vorher entsteht ein Sicherungspunkt, du kannst also zurück.',
+    warningHint:
+      'Vorher wird ein Sicherungspunkt angelegt, den du wiederherstellen kannst.',
     confirm: 'Alles ersetzen',
   },
   errors: {
@@ -82,9 +80,11 @@ export const backup = {
     tooNew: 'Aktualisiere die App, um dieses Backup wiederherzustellen',
     tooLarge: 'Dieses Backup ist zu groß',
     tooLargeHint:
-      'Ein Backup fasst ungezippt bis zu {{limit}} MB. Es wurde nichts geändert.',
+      'Ein Backup fasst unkomprimiert bis zu {{limit}} MB. Es wurde nichts geändert.',
     create: 'Backup konnte nicht erstellt werden',
+    upload: 'Backup konnte nicht in Dropbox gesichert werden',
     read: 'Backup konnte nicht gelesen werden',
+    restore: 'Backup konnte nicht wiederhergestellt werden',
     list: 'Liste konnte nicht geladen werden',
     connect: 'Dropbox konnte nicht verbunden werden',
     disconnect: 'Dropbox konnte nicht getrennt werden',

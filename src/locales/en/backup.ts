@@ -1,7 +1,5 @@
 export const backup = {
-  title: 'Backup',
   lastBackup: 'Last backup',
-  never: 'None yet',
   neverHint: 'Your books are only on this phone',
   daysAgo_one: '{{count, number}} day ago',
   daysAgo_other: '{{count, number}} days ago',
@@ -52,7 +50,6 @@ export const backup = {
     },
   },
   restore: {
-    title: 'Restore',
     fromFile: 'Restore from a file',
     fromFileHint: 'You see a preview before anything changes.',
     chooseFile: 'Choose file',
@@ -84,7 +81,9 @@ export const backup = {
     tooLargeHint:
       'A backup holds up to {{limit}} MB before zipping. Nothing was changed.',
     create: 'Could not create the backup',
+    upload: 'Could not save the backup to Dropbox',
     read: 'Could not read the backup',
+    restore: 'Could not restore the backup',
     list: 'Could not load the list',
     connect: 'Could not connect Dropbox',
     disconnect: 'Could not disconnect Dropbox',

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { unzipBackupJson } from '../../../test/backupFiles';
 import { buildEntry } from '../../../test/builders';
 import { createTestContext } from '../../../test/createTestContext';
+import { deferFailure } from '../../../test/deferFailure';
 import { navigateTo, pressControl, renderApp } from '../../../test/renderApp';
 import { getSettings, updateSettings } from '../../database/settings';
 import { runWithAutomaticBackup } from '../../services/backup/automaticBackups';
@@ -120,6 +121,23 @@ describe('Dropbox', () => {
       dropboxLinked: true,
       lastBackupAt: null,
     });
+  });
+
+  it('reports an upload that fails after Back', async () => {
+    await linkRemote(context);
+    const failUpload = deferFailure(
+      context.platform.backupRemote,
+      'uploadBackup',
+    );
+    await openBackup();
+    await pressControl('Save to Dropbox');
+    await pressControl('Back');
+
+    await failUpload();
+
+    expect(
+      await screen.findByText('Could not save the backup to Dropbox'),
+    ).toBeOnTheScreen();
   });
 
   it('unlinks when access was revoked', async () => {

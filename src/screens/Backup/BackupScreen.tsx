@@ -24,17 +24,24 @@ export function BackupScreen(): ReactElement {
   const context = useServiceContext();
   const { isLargeText } = useScreenMetrics();
   const loadBackup = useLoadBackup();
-  const share = useProgressMutation(async onProgress => {
-    const archive = await createBackup(context, onProgress);
-    if ((await shareBackup(context, archive)) === 'shared') {
-      showNotice({ message: t('backup.shared'), icon: 'check-circle-outline' });
-    }
-  });
+  const share = useProgressMutation(
+    async onProgress => {
+      const archive = await createBackup(context, onProgress);
+      if ((await shareBackup(context, archive)) === 'shared') {
+        showNotice({
+          message: t('backup.shared'),
+          icon: 'check-circle-outline',
+        });
+      }
+    },
+    () =>
+      showNotice({ message: t('backup.errors.create'), icon: 'alert-circle' }),
+  );
 
   // With large text, a fixed header would leave no room for the content.
   return (
     <StackScreen
-      title={t('backup.title')}
+      title={t('settings.backup')}
       hasWatermark={!isLargeText}
       headerContent={!isLargeText && <LastBackupSummary share={share} />}>
       {isLargeText && <LastBackupSummary share={share} style={styles.block} />}

@@ -5,7 +5,6 @@ import { Card } from '../../components/Card/Card';
 import { IconCircle } from '../../components/IconCircle/IconCircle';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { useProgressMutation } from '../../hooks/useProgressMutation';
-import { useRunExternalTask } from '../../hooks/useRunExternalTask';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { linkRemote } from '../../services/backup/remoteBackups';
 import { BackupErrorBanner } from './BackupErrorBanner';
@@ -30,10 +29,9 @@ export function ConnectDropboxCard({
 }: ConnectDropboxCardProps): ReactElement {
   const { t } = useTranslation();
   const context = useServiceContext();
-  const runExternalTask = useRunExternalTask();
   const link = useProgressMutation(() => {
     onLink?.();
-    return runExternalTask(() => linkRemote(context));
+    return linkRemote(context);
   });
   return (
     <Card>

@@ -25,10 +25,14 @@ export function DropboxSection(): ReactElement {
   const { t } = useTranslation();
   const context = useServiceContext();
   const { dropboxLinked } = useSettings();
-  const upload = useProgressMutation(async onProgress => {
-    await saveRemoteBackup(context, onProgress);
-    showNotice({ message: t('backup.dropbox.saved'), icon: 'dropbox' });
-  });
+  const upload = useProgressMutation(
+    async onProgress => {
+      await saveRemoteBackup(context, onProgress);
+      showNotice({ message: t('backup.dropbox.saved'), icon: 'dropbox' });
+    },
+    () =>
+      showNotice({ message: t('backup.errors.upload'), icon: 'alert-circle' }),
+  );
   return (
     <>
       <SectionHeader title={t('backup.dropbox.title')} />

@@ -59,7 +59,7 @@ function useAgeLabel(lastBackupAt: Timestamp | null): string {
   const { formatTimestamp } = useFormatter();
   const today = useToday();
   if (lastBackupAt === null) {
-    return t('backup.never');
+    return t('settings.noBackup');
   }
   const dayCount = differenceInCalendarDays(
     parseLocalDate(today),

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildBook, buildEntry, TEST_BOOK } from '../../../test/builders';
+import { deferFailure } from '../../../test/deferFailure';
 import { navigateTo, pressControl, renderApp } from '../../../test/renderApp';
 
 const TRIP = buildBook({ currency: 'EUR' });
@@ -73,4 +74,17 @@ it('shares no file when writing fails', async () => {
     await screen.findByText('Could not export the file'),
   ).toBeOnTheScreen();
   expect(platform.fileDialogs.sharedFiles).toEqual([]);
+});
+
+it('reports a failure that occurs after Back', async () => {
+  const { platform } = await renderExport();
+  const failShare = deferFailure(platform.fileDialogs, 'onShare');
+  await pressControl('Export 1 entry');
+  await pressControl('Back');
+
+  await failShare();
+
+  expect(
+    await screen.findByText('Could not export the file'),
+  ).toBeOnTheScreen();
 });

@@ -18,7 +18,9 @@ export function ExportFooter({
 }: ExportFooterProps): ReactElement {
   const { t } = useTranslation();
   const { data: entryCount } = useExportEntryCount(filter);
-  const { mutate, isPending, progressLabel, error } = useExportCsv();
+  const { mutate, isPending, progressLabel, error } = useExportCsv(() =>
+    showNotice({ message: t('csvExport.failedTitle'), icon: 'alert-circle' }),
+  );
 
   function getButtonLabel(): string {
     if (entryCount === undefined) {
@@ -31,7 +33,10 @@ export function ExportFooter({
 
   function reportResult(result: ShareResult): void {
     if (result === 'shared') {
-      showNotice({ message: t('csvExport.succeeded'), icon: 'check' });
+      showNotice({
+        message: t('csvExport.succeeded'),
+        icon: 'check-circle-outline',
+      });
     }
   }
 

@@ -5,12 +5,10 @@ import { ReadFileStep } from './ReadFileStep';
 
 export function ImportCsvScreen(): ReactElement {
   const [file, setFile] = useState<CsvFile | null>(null);
-  const { mutate, isPending, error } = usePickCsvFile(setFile);
+  const { mutate, isPending, error } = usePickCsvFile();
 
   function pickFile(): void {
-    if (!isPending) {
-      mutate();
-    }
+    mutate(undefined, pickedFile => pickedFile && setFile(pickedFile));
   }
 
   return file && !error ? (

@@ -32,7 +32,7 @@ export function describeFileError(
   };
 }
 
-/** Words what the user must settle before the file can be previewed. */
+/** Describes the input that `analysis` needs before it can yield a plan. */
 export function describeBlockedAnalysis(
   t: TFunction,
   analysis: BlockedAnalysis,

@@ -30,6 +30,16 @@ describe('a cold start with the lock on', () => {
 
     expect(platform.appSwitcherCover.isEnabled).toBe(true);
   });
+
+  it('suspends the file dialogs until the unlock', async () => {
+    const { platform } = await renderLockedApp();
+    expect(platform.fileDialogs.isSuspended).toBe(true);
+
+    await enterPasscode(TEST_PASSCODE);
+
+    await screen.findByRole('tab', { name: 'Home' });
+    expect(platform.fileDialogs.isSuspended).toBe(false);
+  });
 });
 
 describe('leaving the app', () => {

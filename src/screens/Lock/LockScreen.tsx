@@ -9,7 +9,7 @@ import { PasscodeRecovery } from './PasscodeRecovery';
 import { UnlockPrompt } from './UnlockPrompt';
 
 export function LockScreen(): ReactElement {
-  const { device } = usePlatform();
+  const { device, fileDialogs } = usePlatform();
   const dispatch = useAppDispatch();
   const isDark = useTheme().scheme === 'dark';
   const hasPasscodeHash = useHasPasscodeHash();
@@ -23,6 +23,11 @@ export function LockScreen(): ReactElement {
       return true;
     });
   }, [device]);
+
+  useEffect(() => {
+    fileDialogs.setSuspended?.(true);
+    return () => fileDialogs.setSuspended?.(false);
+  }, [fileDialogs]);
 
   return (
     <>

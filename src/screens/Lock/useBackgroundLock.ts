@@ -1,5 +1,7 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
+import { PROGRESS_MUTATION_KEY } from '../../hooks/useProgressMutation';
 import { usePlatform } from '../../hooks/useServiceContext';
 import { useSettings } from '../../hooks/useSettings';
 import { RELOCK_TIMEOUT_MS } from '../../services/lock/constants';
@@ -15,6 +17,7 @@ export function useBackgroundLock(): void {
   const { appSwitcherCover, clock, lifecycle } = usePlatform();
   const { lockEnabled } = useSettings();
   const store = useStore<RootState>();
+  const queryClient = useQueryClient();
 
   useEffect(() => {
     appSwitcherCover.setEnabled(lockEnabled);
@@ -29,8 +32,10 @@ export function useBackgroundLock(): void {
     return lifecycle.addListener(state => {
       if (state === 'background' && backgroundStartMs === null) {
         backgroundStartMs = clock.getUptimeMs();
-        const isEditorOpen = store.getState().entryEditor.target !== null;
-        store.dispatch(coverApp({ isEditorOpen }));
+        const shouldResume =
+          store.getState().entryEditor.target !== null ||
+          queryClient.isMutating({ mutationKey: PROGRESS_MUTATION_KEY }) > 0;
+        store.dispatch(coverApp({ shouldResume }));
       } else if (state === 'active' && backgroundStartMs !== null) {
         const elapsedMs = clock.getUptimeMs() - backgroundStartMs;
         backgroundStartMs = null;
@@ -39,5 +44,5 @@ export function useBackgroundLock(): void {
         );
       }
     });
-  }, [clock, lifecycle, lockEnabled, store]);
+  }, [clock, lifecycle, lockEnabled, queryClient, store]);
 }

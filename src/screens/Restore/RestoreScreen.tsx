@@ -19,7 +19,7 @@ export function RestoreScreen(): ReactElement {
   const loadBackup = useLoadBackup();
   const isPickerSource = loadBackup.input?.kind === 'picker';
   return (
-    <StackScreen title={t('backup.restore.title')}>
+    <StackScreen title={t('settings.restore')}>
       <BackupErrorBanner
         error={isPickerSource ? loadBackup.error : null}
         fallbackTitle={t('backup.errors.read')}

@@ -4,7 +4,6 @@ import {
   useProgressMutation,
   type ProgressMutation,
 } from '../../hooks/useProgressMutation';
-import { useRunExternalTask } from '../../hooks/useRunExternalTask';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import type { RemoteBackup } from '../../platform/backupRemote';
 import type { AutomaticBackup } from '../../services/backup/automaticBackupFiles';
@@ -35,7 +34,6 @@ export type LoadBackupMutation = ProgressMutation<
 export function useLoadBackup(): LoadBackupMutation {
   const { t } = useTranslation();
   const context = useServiceContext();
-  const runExternalTask = useRunExternalTask();
   const { fileDialogs } = context.platform;
 
   return useProgressMutation(async (onProgress, source: BackupSource) => {
@@ -52,7 +50,7 @@ export function useLoadBackup(): LoadBackupMutation {
           sourcePath: source.path,
         };
       case 'picker': {
-        const file = await runExternalTask(() => fileDialogs.pickFile());
+        const file = await fileDialogs.pickFile();
         return (
           file && {
             backup: await readBackup(context, file.path, onProgress),

@@ -6,8 +6,6 @@ export interface LockState {
   isCovered: boolean;
   /** Counts down to 0. Passcode input is disabled while it is positive. */
   lockoutSeconds: number;
-  /** File picks and sign-ins that resume after an unlock. */
-  externalTaskCount: number;
   /** True when unlocking must keep the screens as they were. */
   shouldResume: boolean;
   /** The React key of the lock screen, which starts anew at each relock. */
@@ -20,7 +18,6 @@ const initialState: LockState = {
   isLocked: false,
   isCovered: false,
   lockoutSeconds: 0,
-  externalTaskCount: 0,
   shouldResume: false,
   lockScreenKey: 0,
   contentKey: 0,
@@ -30,11 +27,10 @@ export const lockSlice = createSlice({
   name: 'lock',
   initialState,
   reducers: {
-    coverApp(state, action: PayloadAction<{ isEditorOpen: boolean }>) {
+    coverApp(state, action: PayloadAction<{ shouldResume: boolean }>) {
       state.isCovered = true;
       if (!state.isLocked) {
-        state.shouldResume =
-          action.payload.isEditorOpen || state.externalTaskCount > 0;
+        state.shouldResume = action.payload.shouldResume;
       }
     },
     uncoverApp(state) {
@@ -54,21 +50,8 @@ export const lockSlice = createSlice({
     setLockoutSeconds(state, action: PayloadAction<number>) {
       state.lockoutSeconds = action.payload;
     },
-    startExternalTask(state) {
-      state.externalTaskCount += 1;
-    },
-    finishExternalTask(state) {
-      state.externalTaskCount -= 1;
-    },
   },
 });
 
-export const {
-  coverApp,
-  uncoverApp,
-  lockApp,
-  unlockApp,
-  setLockoutSeconds,
-  startExternalTask,
-  finishExternalTask,
-} = lockSlice.actions;
+export const { coverApp, uncoverApp, lockApp, unlockApp, setLockoutSeconds } =
+  lockSlice.actions;

@@ -32,16 +32,20 @@ export function RestorePreviewSheet({
   const context = useServiceContext();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const restore = useProgressMutation(async onProgress => {
-    // Undo would write an entry of the old ledger into the restored one.
-    hideNotice();
-    await restoreBackup(context, backup, { onProgress, sourcePath });
-    dispatch(resetLedgerState());
-    showNotice({
-      message: t('backup.restore.restored'),
-      icon: 'backup-restore',
-    });
-  });
+  const restore = useProgressMutation(
+    async onProgress => {
+      // Undo would write an entry of the old ledger into the restored one.
+      hideNotice();
+      await restoreBackup(context, backup, { onProgress, sourcePath });
+      dispatch(resetLedgerState());
+      showNotice({
+        message: t('backup.restore.restored'),
+        icon: 'backup-restore',
+      });
+    },
+    () =>
+      showNotice({ message: t('backup.errors.restore'), icon: 'alert-circle' }),
+  );
 
   function openHome(): void {
     onClose();
