@@ -22,7 +22,7 @@ export const budgets = {
     onTrack: 'Im Plan',
     almostSpent: 'Fast verbraucht',
     over: 'Überschritten',
-    withinLimit: 'Eingehalten',
+    withinLimit: 'Im Rahmen',
   },
   editor: {
     limit: 'Monatslimit',
@@ -37,9 +37,5 @@ export const budgets = {
     deleteTitle: 'Dieses Budget löschen?',
     deleteMessage:
       'Das Limit entfällt für alle Monate. Deine Einträge bleiben.',
-    discardTitle: 'Änderungen verwerfen?',
-    discardMessage: 'Deine Änderungen an diesem Budget sind nicht gespeichert.',
-    discard: 'Verwerfen',
-    keepEditing: 'Weiter bearbeiten',
   },
 };

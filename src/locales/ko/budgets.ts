@@ -35,9 +35,5 @@ export const budgets = {
     duplicateTag: '{{tag}} 태그에는 이미 예산이 있어요',
     deleteTitle: '이 예산을 삭제할까요?',
     deleteMessage: '모든 달에서 한도가 없어져요. 내역은 그대로 남아요.',
-    discardTitle: '변경 사항을 버릴까요?',
-    discardMessage: '이 예산의 변경 사항이 저장되지 않았어요.',
-    discard: '버리기',
-    keepEditing: '계속 수정',
   },
 };

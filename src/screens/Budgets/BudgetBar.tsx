@@ -28,7 +28,7 @@ interface BudgetBarProps {
   month: MonthKey;
 }
 
-/** The spent share of the limit, with a marker for today's share of `month`. */
+/** The spent fraction of the limit, with a marker for today in `month`. */
 export function BudgetBar({ budget, month }: BudgetBarProps): ReactElement {
   const styles = useStyles();
   const today = useToday();

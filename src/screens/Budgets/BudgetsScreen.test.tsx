@@ -129,6 +129,18 @@ describe('editor', () => {
     await expectTexts('Choose a tag');
   });
 
+  it('suggests only tags without a budget', async () => {
+    await openBudgets({
+      entries: [buildEntry({ tagNames: ['coffee', 'work'] })],
+      budgets: [buildBudget({ tagName: 'coffee' })],
+    });
+
+    await pressControls('New budget', 'Choose a tag');
+
+    expect(await screen.findByText('#work')).toBeOnTheScreen();
+    expect(screen.queryByText('#coffee')).not.toBeOnTheScreen();
+  });
+
   it('rejects a second budget for one tag', async () => {
     await openBudgets(buildCoffeeLedger());
     await pressControls('New budget', '5');

@@ -43,6 +43,7 @@ export function DeleteTagDialog({
       ]}
       confirmLabel={t('common.delete')}
       isBusy={deleteTag.isPending}
+      busyLabel={deleteTag.progressLabel}
       error={deleteTag.error}
       onConfirm={() => deleteTag.mutate(tag, finishDelete)}
       onCancel={onClose}

@@ -64,6 +64,7 @@ export function MergeTagsDialog({
       confirmLabel={t('tagManager.merge.confirm')}
       confirmVariant="primary"
       isBusy={mergeTags.isPending}
+      busyLabel={mergeTags.progressLabel}
       error={mergeTags.error}
       onConfirm={() => mergeTags.mutate(merge, finishMerge)}
       onCancel={onClose}

@@ -55,7 +55,7 @@ export function TagRenameRow({
   function finishRename(): void {
     // Replaces any Undo notice, whose entry still has the old name.
     showNotice({
-      icon: 'check',
+      icon: 'check-circle-outline',
       message: t('tagManager.rename.notice', { tag: formatTag(newName) }),
     });
     onClose();

@@ -32,6 +32,7 @@ export function TagSearchField({
       icon="magnify"
       label={t('tagManager.search')}
       placeholder={t('tagManager.searchPlaceholder', { count: tagCount })}
+      defaultValue={text}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

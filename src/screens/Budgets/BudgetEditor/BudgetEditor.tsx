@@ -5,7 +5,7 @@ import Animated from 'react-native-reanimated';
 import { AmountKeypad } from '../../../components/AmountKeypad/AmountKeypad';
 import { BottomSheet } from '../../../components/BottomSheet/BottomSheet';
 import { Button } from '../../../components/Button/Button';
-import { ConfirmDialog } from '../../../components/ConfirmDialog/ConfirmDialog';
+import { DiscardChangesDialog } from '../../../components/ConfirmDialog/DiscardChangesDialog';
 import { WriteErrorBanner } from '../../../components/WriteErrorBanner/WriteErrorBanner';
 import type { Book, Budget, MonthKey } from '../../../domain/types';
 import { useSaveBudget } from '../../../hooks/useBudgets';
@@ -101,12 +101,8 @@ export function BudgetEditor({
         onSelect={form.selectTag}
       />
       {isDiscardDialogOpen && (
-        <ConfirmDialog
-          title={t('budgets.editor.discardTitle')}
-          message={t('budgets.editor.discardMessage')}
-          confirmLabel={t('budgets.editor.discard')}
-          cancelLabel={t('budgets.editor.keepEditing')}
-          onConfirm={onClose}
+        <DiscardChangesDialog
+          onDiscard={onClose}
           onCancel={() => setIsDiscardDialogOpen(false)}
         />
       )}

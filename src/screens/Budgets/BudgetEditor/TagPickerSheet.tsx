@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet/BottomSheet';
 import { TagInput } from '../../../components/TagInput/TagInput';
-import type { Tag } from '../../../domain/types';
+import type { Budget, Tag } from '../../../domain/types';
 
 interface TagPickerSheetProps {
   tags: Tag[];
+  /** Suggested only when they match typed text. */
+  budgetedTagNames: Budget['tagName'][];
   /** Receives an existing tag's name or a new one. */
   onSelect: (tagName: string) => void;
   /** Also called after `onSelect`. */
@@ -15,11 +17,15 @@ interface TagPickerSheetProps {
 
 export function TagPickerSheet({
   tags,
+  budgetedTagNames,
   onSelect,
   onClose,
 }: TagPickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
+  const suggestedTags = tags.filter(
+    tag => text !== '' || !budgetedTagNames.includes(tag.name),
+  );
 
   function closeSheet(): void {
     Keyboard.dismiss();
@@ -46,7 +52,7 @@ export function TagPickerSheet({
         onChangeTagNames={selectFirstTag}
         text={text}
         onChangeText={setText}
-        existingTags={tags}
+        existingTags={suggestedTags}
         placeholder={t('budgets.editor.tagPlaceholder')}
         onSubmit={closeSheet}
       />

@@ -85,6 +85,7 @@ export function TagSelector({
       {isPickerOpen && (
         <TagPickerSheet
           tags={tags}
+          budgetedTagNames={budgetedTagNames}
           onSelect={pickTag}
           onClose={() => setIsPickerOpen(false)}
         />
