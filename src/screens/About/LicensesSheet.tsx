@@ -12,7 +12,8 @@ export function LicensesSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const [openNotice, setOpenNotice] = useState<(typeof notices)[number]>();
+  const [selectedNotice, setSelectedNotice] =
+    useState<(typeof notices)[number]>();
   return (
     <>
       <BottomSheet
@@ -27,18 +28,18 @@ export function LicensesSheet({
               subtitle={[notice.version, notice.license]
                 .filter(Boolean)
                 .join(' · ')}
-              onPress={() => setOpenNotice(notice)}
+              onPress={() => setSelectedNotice(notice)}
             />
           ))}
         </Card>
       </BottomSheet>
-      {openNotice && (
+      {selectedNotice && (
         <BottomSheet
           isFullHeight
-          title={openNotice.name}
-          onClose={() => setOpenNotice(undefined)}>
+          title={selectedNotice.name}
+          onClose={() => setSelectedNotice(undefined)}>
           <AppText selectable variant="paragraph">
-            {openNotice.text}
+            {selectedNotice.text}
           </AppText>
         </BottomSheet>
       )}

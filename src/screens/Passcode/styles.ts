@@ -73,6 +73,6 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   digitKey: { backgroundColor: colors.surfaceMuted },
   disabledDigitKey: { borderWidth: 1, borderColor: colors.surfacePressed },
   digit: { fontSize: 28, lineHeight: 34 },
-  optionError: { marginHorizontal: spacing.md, marginBottom: spacing.sm },
+  optionError: { marginHorizontal: spacing.md, marginBottom: spacing.md },
   optionsHint: { marginBottom: spacing.lg, paddingHorizontal: spacing.xs },
 }));

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BookAvatar } from '../../components/BookAvatar/BookAvatar';
-import { Card } from '../../components/Card/Card';
 import { IconCircle } from '../../components/IconCircle/IconCircle';
-import { ICON_ROW_INSET } from '../../components/ListRow/ListRow';
 import { RadioRow } from '../../components/ListRow/RadioRow';
+import { RowGroup } from '../../components/RowGroup/RowGroup';
 import { useBooks } from '../../hooks/useBooks';
 
 interface WidgetBookOptionsProps {
@@ -20,7 +19,7 @@ export function WidgetBookOptions({
   const { t } = useTranslation();
   const books = useBooks();
   return (
-    <Card dividerInset={ICON_ROW_INSET}>
+    <RowGroup title={t('settings.widgetBook')}>
       <RadioRow
         title={t('widget.currentBook')}
         subtitle={t('widget.currentBookHint')}
@@ -38,6 +37,6 @@ export function WidgetBookOptions({
           onPress={() => onSelect(book.id)}
         />
       ))}
-    </Card>
+    </RowGroup>
   );
 }

@@ -27,14 +27,14 @@ async function findInSmallWidget(text) {
   return within(await screen.findByLabelText('Small widget')).findByText(text);
 }
 
-it('previews the current book until one is chosen', async () => {
+it('previews the current book until one is selected', async () => {
   await openWidgetScreen();
 
   expect(screen.getByRole('radio', { name: /Current book/ })).toBeChecked();
   expect(await findInSmallWidget('−$12.50')).toBeOnTheScreen();
 });
 
-it('shows a chosen book in the preview and on the widget', async () => {
+it('shows a selected book in the preview and on the widget', async () => {
   const { platform } = await openWidgetScreen();
 
   await pressControl(/Trip/, 'radio');
@@ -43,14 +43,14 @@ it('shows a chosen book in the preview and on the widget', async () => {
   expect(readWidget(platform).balance).toBe('+€40.00');
 });
 
-it('selects "Current book" when the chosen book is gone', async () => {
+it('selects "Current book" when the selected book is deleted', async () => {
   await openWidgetScreen({ settings: { widgetBookId: buildBook().id } });
 
   expect(screen.getByRole('radio', { name: /Current book/ })).toBeChecked();
   expect(await findInSmallWidget('Household')).toBeOnTheScreen();
 });
 
-it('reports a choice that could not be saved', async () => {
+it('reports a selection that could not be saved', async () => {
   const { connection } = await openWidgetScreen();
   failStatements(connection, /INTO setting/);
 

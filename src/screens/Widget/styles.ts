@@ -3,4 +3,5 @@ import { spacing } from '../../styles/tokens';
 
 export const styles = StyleSheet.create({
   banner: { marginTop: spacing.md },
+  rowBanner: { marginHorizontal: spacing.md, marginBottom: spacing.md },
 });
