@@ -33,7 +33,7 @@ export const csvImport = {
   importedCount_one: '{{count, number}} Eintrag importiert',
   importedCount_other: '{{count, number}} Einträge importiert',
   importedHint:
-    'Zum Rückgängigmachen stellst du in den Einstellungen den Sicherungspunkt vor dem Import wieder her.',
+    'Zum Rückgängigmachen wählst du unter Optionen › Wiederherstellen den Sicherungspunkt vor dem Import.',
   showEntries: 'Einträge zeigen',
   skippedCount_one: '{{count, number}} Zeile wird übersprungen',
   skippedCount_other: '{{count, number}} Zeilen werden übersprungen',
@@ -163,7 +163,7 @@ export const csvImport = {
       hint: 'Speichere sie auf diesem Handy und wähle sie erneut.',
     },
     tooLarge: {
-      title: 'Diese Datei ist größer als {{maxSize}} MiB',
+      title: 'Diese Datei ist größer als {{maxSize}} MB',
       hint: 'Teile sie nach Jahren auf und importiere jeden Teil.',
     },
     tooManyRows: {

@@ -8,7 +8,7 @@ export const lock = {
   wrongPasscode_other: 'Falscher Code. Noch {{count, number}} Versuche',
   verifyError:
     'Der Code ließ sich nicht prüfen. Gib Speicher frei und versuche es erneut',
-  mismatch: 'Die Codes waren nicht gleich',
+  mismatch: 'Die Codes stimmen nicht überein',
   saveError: 'Der Code wurde nicht gespeichert',
   noRecovery: 'Ein vergessener Code lässt sich nicht wiederherstellen.',
   unlock: {

@@ -1,13 +1,13 @@
 export const recurring = {
   title: 'Serien',
-  upcoming: 'Im {{month}} noch ausstehend',
+  upcoming: '{{book}} · Im {{month}} noch fällig',
   upcomingByType: '{{income}} Einnahmen · {{expense}} Ausgaben',
   nextInMonth: 'Fällig im {{month}}',
   nextOn: 'Fällig am {{date}}',
   paused: 'Pausiert',
   emptyTitle: 'Noch keine Serien',
   emptyHint:
-    'Lass Miete, Gehalt oder ein Abo wiederholen. Der Eintrag landet dann pünktlich in „{{book}}“.',
+    'Lege Miete, Gehalt oder ein Abo als Serie an. Der Eintrag landet dann pünktlich in „{{book}}“.',
   sheetTitle: 'Serie',
   editHint: 'Gilt für künftige Einträge',
   pause: 'Pausieren',

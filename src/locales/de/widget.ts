@@ -7,7 +7,7 @@ export const widget = {
   mediumPreview: 'Mittleres Widget',
   addTitle: 'Widget hinzufügen',
   addHint:
-    'Halte den Homescreen gedrückt, öffne die Widget-Liste und wähle Hashpenny.',
+    'Halte den Startbildschirm gedrückt, öffne die Widget-Liste und wähle Hashpenny.',
   currentBook: 'Aktuelles Buch',
   currentBookHint: 'Folgt dem geöffneten Buch',
   privacy: 'Privatsphäre',

@@ -33,7 +33,7 @@ export const csvImport = {
   importedCount_one: '{{count, number}} entry imported',
   importedCount_other: '{{count, number}} entries imported',
   importedHint:
-    'To undo it, restore the snapshot taken before this import in Settings.',
+    'To undo it, open Settings › Restore and choose the snapshot from before this import.',
   showEntries: 'Show entries',
   skippedCount_one: '{{count, number}} row will be skipped',
   skippedCount_other: '{{count, number}} rows will be skipped',
@@ -162,7 +162,7 @@ export const csvImport = {
       hint: 'Save it on this phone, then choose it again.',
     },
     tooLarge: {
-      title: 'This file is larger than {{maxSize}} MiB',
+      title: 'This file is larger than {{maxSize}} MB',
       hint: 'Split it by year and import each part.',
     },
     tooManyRows: {

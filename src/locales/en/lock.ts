@@ -26,7 +26,7 @@ export const lock = {
     hint: 'Choose {{length}} digits, then repeat them',
   },
   repeat: {
-    title: 'Repeat the passcode',
+    title: 'Repeat passcode',
     hint: 'Enter the same {{length}} digits again',
   },
   change: { title: 'Change passcode', notice: 'Passcode changed' },

@@ -1,13 +1,13 @@
 export const recurring = {
   title: 'Recurring entries',
-  upcoming: 'Still to come in {{month}}',
+  upcoming: '{{book}} · Still to come in {{month}}',
   upcomingByType: '{{income}} in · {{expense}} out',
   nextInMonth: 'Next in {{month}}',
   nextOn: 'Next on {{date}}',
   paused: 'Paused',
   emptyTitle: 'Nothing repeats yet',
   emptyHint:
-    'Set rent, pay or a subscription to repeat, and it is added to {{book}} on its date.',
+    'Set rent, a salary or a subscription to repeat, and it is added to {{book}} on its date.',
   sheetTitle: 'Recurring entry',
   editHint: 'Changes apply to future entries',
   pause: 'Pause',

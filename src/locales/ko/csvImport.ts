@@ -1,7 +1,7 @@
 export const csvImport = {
   chooseFile: '파일 선택',
   chooseAnotherFile: '다른 파일 선택',
-  introTitle: '지난 기록을 가져와요',
+  introTitle: '지난 내역을 가져오세요',
   introHint:
     '다른 앱, 은행, 스프레드시트의 CSV 파일을 선택하세요. 추가하기 전에 미리 볼 수 있어요.',
   knownApps: '자동으로 인식하는 앱',
@@ -15,8 +15,8 @@ export const csvImport = {
   emptyColumn: '비어 있음',
   columnLabel: '{{column}}, 가져올 항목: {{role}}',
   showUnusedColumns_other: '사용하지 않는 열 {{count, number}}개 보기',
-  targetBook: '가져올 가계부',
-  targetBookLabel: '가져올 가계부: {{book}}',
+  targetBook: '추가할 가계부',
+  targetBookLabel: '추가할 가계부: {{book}}',
   newBook: '새 가계부',
   preview: '미리보기',
   readyCount: '{{entryCount, number}}건 준비됨',
@@ -54,7 +54,7 @@ export const csvImport = {
   missingColumn: {
     date: '날짜가 있는 열은 무엇인가요?',
     amount: '금액이 있는 열은 무엇인가요?',
-    hint: '아래 목록에서 그 열을 ‘{{role}}’ 항목으로 지정하세요.',
+    hint: '아래 목록에서 그 열을 “{{role}}” 항목으로 지정하세요.',
   },
   questions: {
     dateOrder: {
@@ -66,12 +66,12 @@ export const csvImport = {
       title: '소수점 기호는 무엇인가요?',
     },
     currency: {
-      name: '‘{{text}}’의 통화',
-      title: '‘{{text}}’ 기호는 어느 통화인가요?',
+      name: '“{{text}}”의 통화',
+      title: '“{{text}}” 기호는 어느 통화인가요?',
     },
     typeWord: {
-      name: '구분 ‘{{text}}’',
-      title: '구분 ‘{{text}}’의 뜻은 무엇인가요?',
+      name: '구분 “{{text}}”',
+      title: '구분 “{{text}}”의 뜻은 무엇인가요?',
     },
     unsignedType: {
       name: '부호 없는 금액',
@@ -90,7 +90,7 @@ export const csvImport = {
       title: '수입 중 어느 것이 돌려준 돈인가요?',
     },
   },
-  questionExample: '{{line}}번째 줄의 값: ‘{{text}}’',
+  questionExample: '{{line}}번째 줄의 값: “{{text}}”',
   choices: {
     dmy: '일, 월, 연도',
     mdy: '월, 일, 연도',
@@ -156,7 +156,7 @@ export const csvImport = {
       hint: '파일을 이 휴대폰에 저장한 뒤 다시 선택하세요.',
     },
     tooLarge: {
-      title: '파일이 {{maxSize}}MiB보다 커요',
+      title: '파일이 {{maxSize}}MB보다 커요',
       hint: '연도별로 나눠서 하나씩 가져오세요.',
     },
     tooManyRows: {

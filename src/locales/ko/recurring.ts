@@ -1,6 +1,6 @@
 export const recurring = {
   title: '반복 내역',
-  upcoming: '{{month}}에 남은 예정 금액',
+  upcoming: '{{book}} · {{month}}에 남은 예정 금액',
   upcomingByType: '수입 {{income}} · 지출 {{expense}}',
   nextInMonth: '{{month}} 예정',
   nextOn: '{{date}} 예정',

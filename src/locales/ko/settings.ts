@@ -6,7 +6,7 @@ export const settings = {
   budgets: '예산',
   budgetCount_other: '예산 {{count, number}}개',
   recurring: '반복 내역',
-  activeRuleCount_other: '{{count, number}}개 사용 중',
+  activeRuleCount_other: '{{count, number}}개 진행 중',
   security: '보안',
   lock: '잠금',
   setPasscode: '암호 설정',

@@ -61,7 +61,7 @@ export function RecurringScreen(): ReactElement {
         hasSummary && <IconButton {...addAction} variant="primary" />
       }
       headerContent={
-        hasSummary && <UpcomingSummary rules={rules} currency={book.currency} />
+        hasSummary && <UpcomingSummary rules={rules} book={book} />
       }>
       {renderContent()}
       {selectedRule && (

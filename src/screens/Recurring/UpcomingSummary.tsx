@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText/AppText';
 import { Skeleton } from '../../components/Skeleton/Skeleton';
 import { getMonthKey, getMonthRange } from '../../domain/dates';
 import { getUpcomingTotals } from '../../domain/recurrence';
-import type { RecurringRule } from '../../domain/types';
+import type { Book, RecurringRule } from '../../domain/types';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { CONTROL_MAX_FONT_SCALE } from '../../styles/layout';
@@ -16,7 +16,7 @@ import { useStyles } from './styles';
 interface UpcomingSummaryProps {
   /** Undefined while loading. */
   rules: RecurringRule[] | undefined;
-  currency: string;
+  book: Book;
 }
 
 const LABEL_PROPS = {
@@ -27,7 +27,7 @@ const LABEL_PROPS = {
 
 export function UpcomingSummary({
   rules,
-  currency,
+  book: { name, currency },
 }: UpcomingSummaryProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -38,7 +38,10 @@ export function UpcomingSummary({
   return (
     <View accessible style={styles.summary}>
       <AppText {...LABEL_PROPS}>
-        {t('recurring.upcoming', { month: formatMonth(month, 'month') })}
+        {t('recurring.upcoming', {
+          book: name,
+          month: formatMonth(month, 'month'),
+        })}
       </AppText>
       {totals ? (
         <AmountText
