@@ -69,6 +69,25 @@ test('an open search filter follows a rename', async ({ app }) => {
   await expect(app.getButton(/^Flat white.*#espresso/).first()).toBeVisible();
 });
 
+test('a budget and a kept draft follow a merge', async ({ app, page }) => {
+  const editor = new EntryEditorPage(page);
+  const tagManager = new TagManagerPage(app);
+  await app.open({ dataSet: 'sample' });
+  await editor.open();
+  await editor.addTags(['coffee']);
+  await editor.getButton('Close').click();
+  await tagManager.open();
+
+  await tagManager.renameTag('coffee', 'cafe');
+  await app.getButton('Merge').click();
+
+  await tagManager.close();
+  await app.openTab('Home');
+  await expect(app.getButton(/^Budget: #cafe,/)).toBeVisible();
+  await editor.open();
+  await expect(editor.getButton('Remove #cafe')).toBeVisible();
+});
+
 test('the rename field stays visible when the list shrinks', async ({
   app,
   page,

@@ -1,3 +1,4 @@
+import { BooksPage } from './pages/BooksPage';
 import { EntryEditorPage } from './pages/EntryEditorPage';
 import { WidgetPage } from './pages/WidgetPage';
 import { expect, test } from './support/test';
@@ -39,4 +40,23 @@ test('the add button of the widget saves to the widget book', async ({
 
   await expect.poll(() => widget.getBalance(MONTH)).toBe('−€90.00');
   await expect(app.getText('Lisbon trip')).toBeVisible();
+});
+
+test('a deleted widget book falls back to the current book', async ({
+  app,
+  page,
+}) => {
+  const widget = new WidgetPage(page);
+  await app.open({ dataSet: 'sample' });
+  await app.openSetting('Widget book');
+  await widget.selectBook('Lisbon trip');
+  await app.getButton('Back').click();
+
+  await new BooksPage(page).deleteBook('Lisbon trip');
+
+  await app.openTab('Settings');
+  await expect(app.getButton(/^Widget book/)).toContainText('Household');
+  await expect
+    .poll(() => widget.getSnapshot())
+    .toMatchObject({ bookName: 'Household' });
 });

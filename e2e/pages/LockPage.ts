@@ -3,9 +3,9 @@ import type { AppPage } from './AppPage';
 export class LockPage {
   constructor(readonly app: AppPage) {}
 
-  /** Waits until the previous attempt is cleared, in English or German. */
+  /** Waits until the previous attempt is cleared. */
   async enterPasscode(passcode) {
-    await this.app.page.getByRole('img', { name: /^0 \w+ 4 / }).waitFor();
+    await this.app.page.getByRole('img', { name: '0 of 4 digits' }).waitFor();
     for (const digit of passcode) {
       await this.app.getButton(digit).click();
     }

@@ -63,21 +63,3 @@ test('largest counts', async ({ app, page }) => {
   await page.getByRole('dialog').waitFor();
   await captureScreen(page, 'restore-preview-longest');
 });
-
-test.describe('German', () => {
-  test.use({ locale: 'de-DE' });
-
-  test('backup and preview', async ({ app, page }) => {
-    await app.open({ dataSet: 'sample' });
-    await app.openSetting('Backup');
-    await app.getButton(/^Heute/).click();
-    await page.getByRole('dialog').waitFor();
-    await captureScreen(page, 'restore-preview-de');
-
-    await app.getButton('Alles ersetzen').click();
-    await app.openSetting('Backup');
-    await app.getButton('Dropbox verbinden').click();
-    await waitForNoticeToHide(page);
-    await captureScreen(page, 'backup-de');
-  });
-});

@@ -64,15 +64,3 @@ test('longest content', async ({ app, page }) => {
   await app.getText('Income').scrollIntoViewIfNeeded();
   await captureScreen(page, 'import-csv-totals-longest');
 });
-
-test.describe('German', () => {
-  test.use({ locale: 'de-DE' });
-
-  test('import', async ({ app, page }) => {
-    await app.open({ dataSet: 'sample' });
-    await app.openSetting('CSV importieren');
-    await new CsvPage(app).chooseFile('bank.csv', BANK_LINES, /Datei wählen/);
-    await app.getButton('3 Einträge importieren').waitFor();
-    await captureScreen(page, 'import-csv-de');
-  });
-});

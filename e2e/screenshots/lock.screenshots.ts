@@ -42,13 +42,3 @@ test('passcode recovery', async ({ app, page }) => {
   await app.simulateBackground(61_000);
   await captureScreen(page, 'lock-recovery');
 });
-
-test.describe('in German', () => {
-  test.use({ locale: 'de-DE' });
-
-  test('passcode set-up', async ({ app, page }) => {
-    await app.open();
-    await app.openSetting('Code festlegen');
-    await captureScreen(page, 'passcode-setup-de');
-  });
-});

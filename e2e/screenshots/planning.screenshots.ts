@@ -52,17 +52,3 @@ test('Budgets and Recurring entries with the longest content', async ({
   await app.getButton(/^#weekend/).click();
   await captureScreen(page, 'budget-editor-longest');
 });
-
-test.describe('in German', () => {
-  test.use({ locale: 'de-DE' });
-
-  test('Budgets and Recurring entries', async ({ app, page }) => {
-    await app.open({ dataSet: 'sample' });
-    await app.openSetting('Budgets');
-    await captureScreen(page, 'budgets-german');
-
-    await app.getButton('Zurück').click();
-    await app.openSetting('Serien');
-    await captureScreen(page, 'recurring-german');
-  });
-});

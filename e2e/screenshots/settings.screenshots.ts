@@ -36,13 +36,3 @@ test('Settings with the longest content', async ({ app, page }) => {
   await keepScrolledToEnd(app);
   await captureScreen(page, 'settings-longest');
 });
-
-test.describe('in German', () => {
-  test.use({ locale: 'de-DE' });
-
-  test('Settings', async ({ app, page }) => {
-    await app.open({ dataSet: 'sample' });
-    await app.openTab('Settings');
-    await captureScreen(page, 'settings-de');
-  });
-});

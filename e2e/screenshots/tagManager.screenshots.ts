@@ -37,13 +37,3 @@ test('Tag Manager without tags', async ({ app, page }) => {
   await new TagManagerPage(app).open();
   await captureScreen(page, 'tag-manager-empty');
 });
-
-test.describe('in German', () => {
-  test.use({ locale: 'de-DE' });
-
-  test('Tag Manager', async ({ app, page }) => {
-    await app.open({ dataSet: 'sample' });
-    await app.openSetting('Hashtags');
-    await captureScreen(page, 'tag-manager-german');
-  });
-});

@@ -24,13 +24,3 @@ test('widgets with the longest content', async ({ app, page }) => {
   await app.openSetting('Widget book');
   await captureScreen(page, 'widgets-longest');
 });
-
-test.describe('in German', () => {
-  test.use({ locale: 'de-DE' });
-
-  test('widgets', async ({ app, page }) => {
-    await app.open({ dataSet: 'sample' });
-    await app.openSetting('Buch im Widget');
-    await captureScreen(page, 'widgets-german');
-  });
-});

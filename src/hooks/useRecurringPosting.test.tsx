@@ -1,4 +1,5 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildBackupJson, zipBackupJson } from '../../test/backupFiles';
 import { TEST_TODAY } from '../../test/builders';
 import { failStatements } from '../../test/failStatements';
 import {
@@ -7,6 +8,7 @@ import {
   listEntryDates,
   setClockDate,
 } from '../../test/plans';
+import { readWidget } from '../../test/readWidget';
 import { navigateTo, pressControl, renderApp } from '../../test/renderApp';
 
 function waitForEntryDates({ database }, expectedDates) {
@@ -68,6 +70,27 @@ it('posts after a commit that makes a rule due', async () => {
   await pressControl(/^Resume/);
 
   await waitForEntryDates(context, [TEST_TODAY]);
+});
+
+it('posts a restored rule to Home and to the widget', async () => {
+  const json = buildBackupJson({ entries: [], entryTags: [] });
+  Object.assign(json.recurringRules[0], {
+    amountMinor: 4500,
+    note: 'Gym',
+    anchorDate: TEST_TODAY,
+    nextDate: TEST_TODAY,
+    isPaused: false,
+  });
+  const { platform } = await renderApp();
+  const bytes = zipBackupJson(json);
+  platform.fileDialogs.onPick = async () => ({ name: 'backup.zip', bytes });
+  await navigateTo('Restore');
+  await pressControl('Choose file');
+
+  await pressControl('Replace all data');
+
+  expect(await screen.findByText('Gym')).toBeOnTheScreen();
+  await waitFor(() => expect(readWidget(platform).balance).toBe('−$45.00'));
 });
 
 it('repeats a failed attempt on foreground', async () => {
