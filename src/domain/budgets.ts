@@ -8,7 +8,7 @@ export interface BudgetProgress extends Budget {
 
 export type Spending = Pick<BudgetProgress, 'tagName' | 'spentMinor'>;
 
-export type BudgetStatus = 'onTrack' | 'almostSpent' | 'over';
+type BudgetStatus = 'onTrack' | 'almostSpent' | 'over';
 
 const ALMOST_SPENT_PERCENT = 80;
 

@@ -13,7 +13,7 @@ import type { DateRange, LocalDate, MonthKey } from './types';
 
 export type PeriodUnit = 'month' | 'year' | 'allTime';
 
-export interface ComparisonRanges {
+interface ComparisonRanges {
   current: DateRange;
   previous: DateRange;
 }

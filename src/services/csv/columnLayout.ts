@@ -17,7 +17,7 @@ export interface AmountColumn {
 
 /** The column mapping in the form in which rows are read. */
 export interface ColumnLayout {
-  /** Our own export is read literally: no markers and no text clean-up. */
+  /** Our own export is read literally: no markers and no normalization. */
   isOwnExport: boolean;
   dateSamples: string[];
   amountColumns: AmountColumn[];

@@ -5,6 +5,7 @@ it.each([
   ['Note,Amount,Category', 'Bus,-2.80,', 'Tea,-1,50'],
   ['Note,Amount,Account', 'Bus,-2.80,Cash', 'Tea,-1,50'],
   ['Note,Amount,Account', 'Bus,-2.80', 'Tea,-1,5 €'],
+  ['Debit,Credit', '2.80,', '9,000'],
   ['Amount,Note,Account', '-2.80,Bus', '-12,50,Lunch'],
   ['Amount,Note,Tags,Account', '-2.80,Bus', '-1,234.50,Rent'],
 ])(

@@ -20,10 +20,9 @@ export function createShiftDetector(
   const leadingTextIndexes = textIndexes.filter(
     index => index < Math.max(...amountIndexes),
   );
-  const splittableIndexes = amountIndexes.filter(
+  const indexesBeforeText = amountIndexes.filter(
     index =>
-      delimiter === ',' &&
-      (textIndexes.includes(index + 1) || !isNumericColumn(rows, index + 1)),
+      textIndexes.includes(index + 1) || !isNumericColumn(rows, index + 1),
   );
 
   function hasMovedAmount(row: CsvRow): boolean {
@@ -33,9 +32,22 @@ export function createShiftDetector(
     );
   }
 
+  function hasSplitAmount(row: CsvRow, index: number): boolean {
+    const [amountCell, nextCell] = getCells(row, [index, index + 1]);
+    const isDigitGroup = indexesBeforeText.includes(index)
+      ? DIGIT_GROUP_PATTERN.test(nextCell)
+      : nextCell === '000';
+    return (
+      isDigitGroup &&
+      /\d$/.test(amountCell) &&
+      parseAmountCell(`${amountCell},${nextCell}`) !== null
+    );
+  }
+
   return row =>
     hasMovedAmount(row) ||
-    splittableIndexes.some(index => hasSplitAmount(row, index));
+    (delimiter === ',' &&
+      amountIndexes.some(index => hasSplitAmount(row, index)));
 }
 
 /** True when numbers outnumber the texts and omitted cells at `index`. */
@@ -46,13 +58,4 @@ function isNumericColumn(rows: CsvRow[], index: number): boolean {
     .filter(cell => cell?.trim() !== '');
   const numbers = cells.filter(cell => parseAmountCell(cell ?? ''));
   return numbers.length > cells.length / 2;
-}
-
-function hasSplitAmount(row: CsvRow, index: number): boolean {
-  const [amountCell, nextCell] = getCells(row, [index, index + 1]);
-  return (
-    DIGIT_GROUP_PATTERN.test(nextCell) &&
-    /\d$/.test(amountCell) &&
-    parseAmountCell(`${amountCell},${nextCell}`) !== null
-  );
 }

@@ -123,6 +123,15 @@ const FORMATS = {
     ],
     skipReasons: ['total'],
   },
+  'a French spreadsheet': {
+    lines: [
+      'Date;Désignation;Catégorie;Dépenses;Recettes;Solde',
+      '13 sept. 2026;Lunch;Food;12,50;;487,50',
+      'lundi 14 septembre 2026;Pay;Salary;;1 500,00;1 987,50',
+      '30 sept. 2026;Solde final;;;1 987,50;',
+    ],
+    skipReasons: ['balanceCorrection'],
+  },
 };
 
 it.each(Object.entries(FORMATS))(

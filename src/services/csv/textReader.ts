@@ -25,7 +25,7 @@ export function createTextReader(
   return ({ row, noteParts }) => {
     const tags = parseTags(getCells(row, layout.indexes.tags).join());
     const fullNote = joinNoteParts(
-      layout.isOwnExport ? noteParts : noteParts.map(cleanText),
+      layout.isOwnExport ? noteParts : noteParts.map(normalizeNotePart),
     );
     const fullBookName = unescapeText(layout.getCell(row, 'book'));
     const note = limitLength(fullNote, MAX_NOTE_LENGTH);
@@ -48,7 +48,7 @@ function joinNoteParts(parts: string[]): string {
     .join(NOTE_SEPARATOR);
 }
 
-function cleanText(text: string): string {
+function normalizeNotePart(text: string): string {
   return text.normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 

@@ -40,7 +40,7 @@ export type AdjustmentReason =
   | 'amountRounded'
   | 'typeReversed';
 
-export interface ReportedRow<Reason> extends CsvRow {
+interface ReportedRow<Reason> extends CsvRow {
   reason: Reason;
 }
 

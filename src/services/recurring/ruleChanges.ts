@@ -17,12 +17,12 @@ import {
 import type { Frequency, LocalDate, RecurringRule } from '../../domain/types';
 import type { ServiceContext } from '../types';
 
-export interface RepeatingEntry {
+interface RepeatingEntry {
   entry: EntryInput;
   frequency: Frequency;
 }
 
-export interface RuleEdit {
+interface RuleEdit {
   /** The rule as it was when its editor opened. */
   initialRule: RecurringRule;
   values: Pick<

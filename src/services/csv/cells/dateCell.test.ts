@@ -21,6 +21,8 @@ it.each([
   'Mar 7, 2026',
   'March 7th, 2026 at 11:05 PM',
   'Saturday, 7 March 2026',
+  'Mar 7, 2026 11:05 p.m.',
+  'samedi 7 mars 2026 à 23:10',
   'Sa., 7. März 2026',
   '07. Mrz 26 23:10 Uhr',
 ])('reads %j the same in each order', text => {

@@ -27,9 +27,9 @@ const MAX_DATE_LENGTH = 64;
 const TWO_DIGIT_YEAR_PIVOT = 70;
 const MINUTE_MS = 60_000;
 
-/** Captures the hour, the minute, "am" or "pm", and the time zone. */
+/** Captures the hour, the minute, the "a" or "p" of am/pm, and the zone. */
 const TIME_PATTERN =
-  /(?:t|\s(?:at |um |오전 ?|오후 ?)?)(\d\d?):(\d\d)(?::\d\d(?:[.,]\d+)?)? ?(am|pm)? ?([a-z]{0,4} ?(?:[+-][\d:]+)?)$/;
+  /(?:t|\s(?:at |um |오전 ?|오후 ?)?)(\d\d?):(\d\d)(?::\d\d(?:[.,]\d+)?)? ?(?:([ap])\.?m\.?)? ?([a-z]{0,4} ?(?:[+-][\d:]+)?)$/;
 const OFFSET_PATTERN = /^(?:z|utc|gmt)? ?(?:([+-])(\d\d?):?(\d\d)?)?$/;
 const COMPACT_DATE_PATTERN = /^(\d{4})(\d\d)(\d\d)(?:\d{6})?$/;
 const TOKEN_PATTERN = /\d+|[^\d\s.,/()'-]+/g;
@@ -95,7 +95,7 @@ function getUtcMinutes(timeMatch: RegExpExecArray): number | null {
   const [, sign, offsetHours = '0', offsetMinutes = '0'] = offsetMatch;
   const offset = Number(offsetHours) * 60 + Number(offsetMinutes);
   const hour = period
-    ? (Number(hourText) % 12) + (period === 'pm' ? 12 : 0)
+    ? (Number(hourText) % 12) + (period === 'p' ? 12 : 0)
     : Number(hourText);
   return hour * 60 + Number(minuteText) + (sign === '-' ? offset : -offset);
 }

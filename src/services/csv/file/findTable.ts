@@ -17,8 +17,10 @@ export async function findTable(parsed: ParsedRows): Promise<CsvTable> {
   const headerIndex = findHeaderIndex(parsed.rows.slice(0, SAMPLE_ROW_COUNT));
   const header = headerIndex < 0 ? null : parsed.rows[headerIndex].cells;
   const bodyRows = parsed.rows.slice(headerIndex + 1);
-  const usualWidth = getUsualWidth(bodyRows.slice(0, SAMPLE_ROW_COUNT));
-  const names = header ?? new Array<string>(usualWidth).fill('');
+  const medianCellCount = getMedianCellCount(
+    bodyRows.slice(0, SAMPLE_ROW_COUNT),
+  );
+  const names = header ?? new Array<string>(medianCellCount).fill('');
   if (bodyRows.length > MAX_ROW_COUNT) {
     throw new CsvFileError('tooManyRows');
   }
@@ -37,7 +39,7 @@ export async function findTable(parsed: ParsedRows): Promise<CsvTable> {
       skippedRows.push({ ...row, reason: 'outsideTable' });
     }
   }
-  const getSkipReason = createRowClassifier(names, usualWidth);
+  const getSkipReason = createRowClassifier(names, medianCellCount);
   await processInBatches(bodyRows, batch => {
     for (const row of batch) {
       const reason = getSkipReason(row.cells);
@@ -62,33 +64,33 @@ function findHeaderIndex(rows: CsvRow[]): number {
   if (knownIndex >= 0) {
     return knownIndex;
   }
-  const usualWidth = getUsualWidth(rows);
+  const medianCellCount = getMedianCellCount(rows);
   const dataIndex = rows.findIndex(
-    ({ cells }) => cells.length >= usualWidth && isDataRow(cells),
+    ({ cells }) => cells.length >= medianCellCount && isDataRow(cells),
   );
   // Of the text rows above the data, the header has the most names.
   const nameCounts = rows
     .slice(0, dataIndex < 0 ? rows.length : dataIndex)
     .map(({ cells }) => (isTextRow(cells) ? countFilledCells(cells) : 0));
-  return nameCounts.indexOf(Math.max(1, usualWidth / 2, ...nameCounts));
+  return nameCounts.indexOf(Math.max(1, medianCellCount / 2, ...nameCounts));
 }
 
 /** Returns the median cell count of the data rows, or of all `rows`. */
-function getUsualWidth(rows: CsvRow[]): number {
+function getMedianCellCount(rows: CsvRow[]): number {
   const dataRows = rows.filter(row => isDataRow(row.cells));
-  const widths = (dataRows.length > 0 ? dataRows : rows)
+  const cellCounts = (dataRows.length > 0 ? dataRows : rows)
     .map(row => row.cells.length)
     .sort((first, second) => first - second);
-  return widths[Math.floor((widths.length - 1) / 2)] ?? 0;
+  return cellCounts[Math.floor((cellCounts.length - 1) / 2)] ?? 0;
 }
 
 /** The returned function must receive the rows in file order. */
 function createRowClassifier(
   names: string[],
-  usualWidth: number,
+  medianCellCount: number,
 ): (cells: string[]) => SkipReason | null {
   const headerText = normalizeKeyword(names.join());
-  const maxWidth = Math.max(names.length, usualWidth);
+  const maxCellCount = Math.max(names.length, medianCellCount);
   let isInOtherTable = false;
   return cells => {
     if (isKnownHeader(cells)) {
@@ -99,7 +101,7 @@ function createRowClassifier(
       return 'outsideTable';
     }
     const hasExtraFields =
-      cells.length > maxWidth ||
+      cells.length > maxCellCount ||
       countFilledCells(cells.slice(names.length)) > 0;
     return hasExtraFields ? 'fieldCountMismatch' : null;
   };

@@ -3,7 +3,7 @@ import type { CsvRecord } from '../recordParser';
 import type { ImportOptions, Question } from '../types';
 import { listCurrencyCodes } from '../vocabulary/currencySymbols';
 
-export interface ResolvedCurrency {
+interface ResolvedCurrency {
   key: `currency:${string}`;
   /** The currencies that agree with every mark of the row. */
   candidates: string[];

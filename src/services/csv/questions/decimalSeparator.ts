@@ -9,6 +9,8 @@ interface SeparatorContext {
   isOwnExport: boolean;
 }
 
+const SEPARATORS: DecimalSeparator[] = ['point', 'comma'];
+
 /** The digits after the separator of an ambiguous number such as "1,750". */
 const GROUP_LENGTH = 3;
 
@@ -26,8 +28,11 @@ export function listSeparatorQuestions(
     {
       key: 'decimalSeparator',
       kind: 'decimalSeparator',
-      choices: ['point', 'comma'],
-      answer: answers.decimalSeparator ?? detectSeparator(records, context),
+      choices: SEPARATORS,
+      answer:
+        answers.decimalSeparator ??
+        detectSeparator(records, context) ??
+        detectSeparatorOfIntegers(records, context),
       example: { line: example.row.line, text: example.amount.text },
     },
   ];
@@ -55,6 +60,29 @@ function detectSeparator(
     )
     ? separator
     : undefined;
+}
+
+/** Beside amounts such as "20", and none with decimals, "1,750" is grouped. */
+function detectSeparatorOfIntegers(
+  records: CsvRecord[],
+  context: SeparatorContext,
+): DecimalSeparator | undefined {
+  const plainAmounts = records
+    .map(record => record.amount)
+    .filter(amount => !isAmbiguousAmount(amount));
+  const mayHaveDecimals =
+    plainAmounts.length === 0 ||
+    plainAmounts.some(
+      ({ readings }) => readings.point.digits.length > GROUP_LENGTH,
+    ) ||
+    records.some(
+      record => findFractionDigits(record, context) === GROUP_LENGTH,
+    );
+  return mayHaveDecimals
+    ? undefined
+    : SEPARATORS.find(separator =>
+        records.every(({ amount }) => amount.readings[separator].scale === 0),
+      );
 }
 
 function findFractionDigits(

@@ -78,6 +78,10 @@ describe('decimal separator', () => {
       ['-1.750', '-0.250'],
       [-175, -25],
     ],
+    [
+      ['-1,750', '-20'],
+      [-175000, -2000],
+    ],
     [['-12,000;;KRW'], [-12000]],
     [
       ['-1.250;;KWD', '-12.50'],
@@ -89,14 +93,16 @@ describe('decimal separator', () => {
     );
   });
 
-  it.each([[['-1,750', '-20']], [['-1.750', '-12.5']], [['-1.005;;BHD']]])(
-    'is asked for %j',
-    async rows => {
-      const question = await getOpenQuestion(buildAmountFile(rows));
+  it.each([
+    [['-1,750', '-2,500']],
+    [['-1,750', '-2000']],
+    [['-1.750', '-12.5']],
+    [['-1.005;;BHD', '-20;;BHD']],
+  ])('is asked for %j', async rows => {
+    const question = await getOpenQuestion(buildAmountFile(rows));
 
-      expect(question.key).toBe('decimalSeparator');
-    },
-  );
+    expect(question.key).toBe('decimalSeparator');
+  });
 
   it('applies the answer only to ambiguous amounts', async () => {
     const plan = await planImport(buildAmountFile(['-1.750', '-12.5']), {

@@ -26,7 +26,7 @@ export const IGNORED_DATE_WORDS = new Set(
    mon tue tues wed thu thur thurs fri sat sun st nd rd th of
    montag dienstag mittwoch donnerstag freitag samstag sonntag
    mo di mi do fr sa so
-   lundi mardi mercredi jeudi vendredi samedi dimanche er
+   lundi mardi mercredi jeudi vendredi samedi dimanche er à
    월요일 화요일 수요일 목요일 금요일 토요일 일요일 월 화 수 목 금 토 일 년
    年 月 日`.split(/\s+/),
 );
