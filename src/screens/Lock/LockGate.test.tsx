@@ -128,6 +128,18 @@ describe('a relock', () => {
     expect(screen.queryByRole('radio', { name: 'Dark' })).toBeNull();
   });
 
+  it('hides the screens behind an open draft', async () => {
+    const { platform } = await renderUnlockedApp();
+    await pressControl('Settings', 'tab');
+    const heading = await screen.findByText('Security');
+    await pressControl('Add entry');
+
+    await simulateBackground(platform, 61_000);
+
+    expect(heading).toBeOnTheScreen();
+    expect(heading).not.toBeVisible();
+  });
+
   it('hides an open draft and returns to it', async () => {
     const { platform } = await renderUnlockedApp();
     await pressControl('Settings', 'tab');

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { BackgroundCover } from '../../components/BackgroundCover/BackgroundCover';
 import { useAppSelector } from '../../store/hooks';
@@ -8,32 +8,27 @@ import { useBackgroundLock } from './useBackgroundLock';
 import { useLockoutCountdown } from './useLockoutCountdown';
 
 /**
- * Mounts `children` at the first unlock. After that they stay mounted while
- * locked, so that a draft or a pending file pick survives.
+ * Unmounts `children` while locked, so that an unlock starts at Home. They are
+ * only hidden when a draft or a running operation must resume.
  */
 export function LockGate({ children }: { children: ReactNode }): ReactElement {
   useBackgroundLock();
   useLockoutCountdown();
-  const { isLocked, contentKey, lockScreenKey } = useAppSelector(
+  const { isLocked, shouldResume, lockScreenKey } = useAppSelector(
     state => state.lock,
   );
-  const [hasUnlocked, setHasUnlocked] = useState(!isLocked);
-  if (!isLocked && !hasUnlocked) {
-    setHasUnlocked(true);
-  }
 
   return (
     <View style={styles.fill}>
-      {hasUnlocked && (
+      {(!isLocked || shouldResume) && (
         <View
-          key={contentKey}
           collapsable={false}
           aria-hidden={isLocked}
           style={isLocked ? styles.hidden : styles.fill}>
           {children}
         </View>
       )}
-      {isLocked && <LockScreen key={`lock-${lockScreenKey}`} />}
+      {isLocked && <LockScreen key={lockScreenKey} />}
       <BackgroundCover />
     </View>
   );

@@ -10,8 +10,6 @@ export interface LockState {
   shouldResume: boolean;
   /** The React key of the lock screen, which starts anew at each relock. */
   lockScreenKey: number;
-  /** The React key of the screens. A change returns to Home and closes sheets. */
-  contentKey: number;
 }
 
 const initialState: LockState = {
@@ -20,7 +18,6 @@ const initialState: LockState = {
   lockoutSeconds: 0,
   shouldResume: false,
   lockScreenKey: 0,
-  contentKey: 0,
 };
 
 export const lockSlice = createSlice({
@@ -42,9 +39,6 @@ export const lockSlice = createSlice({
       state.lockScreenKey += 1;
     },
     unlockApp(state) {
-      if (state.isLocked && !state.shouldResume) {
-        state.contentKey += 1;
-      }
       state.isLocked = false;
     },
     setLockoutSeconds(state, action: PayloadAction<number>) {
