@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { buildBook, TEST_BOOK } from '../../../test/builders';
+import {
+  openNewEntry,
+  saveAndClose,
+  typeAmount,
+} from '../../../test/entryEditor';
 import { failStatements } from '../../../test/failStatements';
 import {
   buildRule,
@@ -59,6 +64,21 @@ it('sums what is still to come this month', async () => {
 
   expect(await screen.findByText('+$76.00')).toBeOnTheScreen();
   expect(screen.getByText('$100.00 in · $24.00 out')).toBeOnTheScreen();
+});
+
+it('counts and lists a new rule from its future first date', async () => {
+  await openRecurring([WEEKLY_RULE]);
+  await openNewEntry();
+  await typeAmount('100');
+  await pressControl('Date, Today');
+  await pressControl(/October 28/);
+
+  await saveAndClose();
+
+  expect(await screen.findByText('−$124.00')).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: /Next on October 28, 2026$/ }),
+  ).toBeOnTheScreen();
 });
 
 it('shows the empty state when only another book has rules', async () => {

@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AmountText } from '../../components/AmountText/AmountText';
 import { AppText } from '../../components/AppText/AppText';
-import { Skeleton } from '../../components/Skeleton/Skeleton';
+import { TotalText } from '../../components/TotalText/TotalText';
 import { getMonthKey, getMonthRange } from '../../domain/dates';
 import { getUpcomingTotals } from '../../domain/recurrence';
 import type { Book, RecurringRule } from '../../domain/types';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { CONTROL_MAX_FONT_SCALE } from '../../styles/layout';
-import { typography } from '../../styles/tokens';
 import { useStyles } from './styles';
 
 interface UpcomingSummaryProps {
@@ -43,21 +41,13 @@ export function UpcomingSummary({
           month: formatMonth(month, 'month'),
         })}
       </AppText>
-      {totals ? (
-        <AmountText
-          amountMinor={totals.balanceMinor}
-          currency={currency}
-          variant="display"
-          color="textOnHeader"
-          maxWidth="fill"
-        />
-      ) : (
-        <Skeleton
-          width="50%"
-          height={typography.display.lineHeight}
-          color="headerControl"
-        />
-      )}
+      <TotalText
+        amountMinor={totals?.balanceMinor}
+        currency={currency}
+        hasError={false}
+        variant="display"
+        maxWidth="fill"
+      />
       {totals && totals.incomeMinor > 0 && totals.expenseMinor > 0 && (
         <AppText {...LABEL_PROPS}>
           {t('recurring.upcomingByType', {

@@ -42,6 +42,7 @@ export function SettingsScreen(): ReactElement {
           trailing={<CoinLogo diameter={size.minTouchTarget} />}
         />
       }
+      collapsedTitle={t('common.tabs.Settings')}
       content={<SettingsTiles />}
       estimatedContentHeight={TILES_HEIGHT}>
       {({ onScroll, expandedHeight, collapsedHeight }) => (
