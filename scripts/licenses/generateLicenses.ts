@@ -3,7 +3,7 @@ import { buildGraph, loadConfig } from 'metro';
 import fs from 'node:fs';
 import path from 'node:path';
 import { dependencies } from '../../package.json';
-import { readAssetNotices, readPackageNotice } from './notices';
+import { readFileNotices, readPackageNotice } from './notices';
 
 const OUTPUT_PATH = 'src/screens/About/licenses.json';
 const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(?:@[^/]+\/)?[^/]+/;
@@ -29,7 +29,7 @@ async function generateLicenses(): Promise<void> {
   const packageNotices = [...directories]
     .map(readPackageNotice)
     .sort((first, second) => first.name.localeCompare(second.name, 'en'));
-  const notices = [...readAssetNotices(), ...packageNotices];
+  const notices = [...readFileNotices(), ...packageNotices];
   fs.writeFileSync(OUTPUT_PATH, `${JSON.stringify(notices, null, 2)}\n`);
   console.info(`Wrote ${notices.length} notices to ${OUTPUT_PATH}`);
 }

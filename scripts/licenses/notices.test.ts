@@ -1,6 +1,6 @@
 import { dependencies } from '../../package.json';
 import notices from '../../src/screens/About/licenses.json';
-import { readAssetNotices, readPackageNotice } from './notices';
+import { readFileNotices, readPackageNotice } from './notices';
 
 describe('licenses.json, written by `npm run licenses`', () => {
   it('lists every dependency', () => {
@@ -17,9 +17,9 @@ describe('licenses.json, written by `npm run licenses`', () => {
     );
   });
 
-  it('matches the licence files of the fonts and the locale data', () => {
+  it('matches the licence files of the assets and the native libraries', () => {
     expect(notices.filter(notice => notice.version === null)).toEqual(
-      readAssetNotices(),
+      readFileNotices(),
     );
   });
 });

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 export interface LicenseNotice {
   name: string;
-  /** Null for an asset. */
+  /** Null unless `sourcePath` is an npm package. */
   version: string | null;
   license: string;
   /** The package directory or licence file, relative to the project root. */
@@ -35,6 +35,40 @@ const ASSETS = [
   },
 ];
 
+/** Linked by Gradle or CocoaPods. Libraries with the same licence share a file. */
+const NATIVE_LIBRARIES = [
+  {
+    name: 'Hermes, Yoga, Fresco, …',
+    license: 'MIT',
+    sourcePath: 'assets/licenses/native-mit.txt',
+  },
+  {
+    name: 'OkHttp, AndroidX, Kotlin, …',
+    license: 'Apache-2.0',
+    sourcePath: 'assets/licenses/native-apache.txt',
+  },
+  {
+    name: 'glog, double-conversion, …',
+    license: 'BSD-3-Clause',
+    sourcePath: 'assets/licenses/native-bsd.txt',
+  },
+  {
+    name: 'Boost',
+    license: 'BSL-1.0',
+    sourcePath: 'assets/licenses/boost.txt',
+  },
+  {
+    name: 'minizip-ng',
+    license: 'Zlib',
+    sourcePath: 'assets/licenses/minizip-ng.txt',
+  },
+  {
+    name: 'Public Suffix List',
+    license: 'MPL-2.0',
+    sourcePath: 'assets/licenses/public-suffix-list.txt',
+  },
+];
+
 /** Joins the hard-wrapped lines of each paragraph, for a narrow screen. */
 function readParagraphs(filePath: string): string {
   return fs
@@ -46,11 +80,11 @@ function readParagraphs(filePath: string): string {
     .join('\n\n');
 }
 
-export function readAssetNotices(): LicenseNotice[] {
-  return ASSETS.map(asset => ({
-    ...asset,
+export function readFileNotices(): LicenseNotice[] {
+  return [...ASSETS, ...NATIVE_LIBRARIES].map(notice => ({
+    ...notice,
     version: null,
-    text: readParagraphs(asset.sourcePath),
+    text: readParagraphs(notice.sourcePath),
   }));
 }
 
