@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { dependencies } from '../../package.json';
+import { codegenConfig, dependencies } from '../../package.json';
 import { KOTLIN_DIRECTORY, listMatches, reportMissing } from './files';
 
 interface AutolinkingConfig {
@@ -10,11 +10,10 @@ interface AutolinkingConfig {
 }
 
 /** Unlike Gradle, the CLI ignores `codegenConfig.android.javaPackageName`. */
-const JAVA_SPEC_PATH =
-  'android/app/build/generated/source/codegen/java/com/facebook/fbreact/specs/NativeHashpennySpec.java';
+const JAVA_SPEC_DIRECTORY =
+  'android/app/build/generated/source/codegen/java/com/facebook/fbreact/specs';
 const OBJC_SPEC_PATH =
   'build/generated/ios/ReactCodegen/HashpennySpec/HashpennySpec.h';
-const KOTLIN_MODULE_PATH = `${KOTLIN_DIRECTORY}/NativeHashpennyModule.kt`;
 const OBJC_MODULE_PATH = 'ios/Hashpenny/RCTNativeHashpenny.mm';
 
 function runReactNativeCli(...cliArguments: string[]): string {
@@ -29,18 +28,29 @@ function listObjcSignatures(filePath: string): string[] {
     .filter(signature => !signature.includes('setEventEmitterCallback'));
 }
 
-/** Generates the module's specs and compares both implementations with them. */
+function checkKotlinModule(
+  outputDirectory: string,
+  specFileName: string,
+): string[] {
+  const moduleName = path.parse(specFileName).name;
+  const javaSpecPath = `${outputDirectory}/${JAVA_SPEC_DIRECTORY}/${moduleName}Spec.java`;
+  const modulePath = `${KOTLIN_DIRECTORY}/${moduleName}Module.kt`;
+  return reportMissing(
+    listMatches(javaSpecPath, /public abstract \w+ (\w+)\(/g),
+    listMatches(modulePath, /override fun (\w+)\(/g),
+    `${modulePath} must implement`,
+  );
+}
+
+/** Generates the modules' specs and compares the implementations with them. */
 export function checkCodegen(): string[] {
   const outputDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'hashpenny-'));
   try {
     runReactNativeCli('codegen', `--outputPath=${outputDirectory}`);
-    const javaSpecPath = path.join(outputDirectory, JAVA_SPEC_PATH);
     return [
-      ...reportMissing(
-        listMatches(javaSpecPath, /public abstract \w+ (\w+)\(/g),
-        listMatches(KOTLIN_MODULE_PATH, /override fun (\w+)\(/g),
-        `${KOTLIN_MODULE_PATH} must implement`,
-      ),
+      ...fs
+        .readdirSync(codegenConfig.jsSrcsDir)
+        .flatMap(fileName => checkKotlinModule(outputDirectory, fileName)),
       ...reportMissing(
         listObjcSignatures(path.join(outputDirectory, OBJC_SPEC_PATH)),
         listObjcSignatures(OBJC_MODULE_PATH),

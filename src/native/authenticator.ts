@@ -5,10 +5,7 @@ import {
   ERROR_CODE,
   getGenericPassword,
   getSupportedBiometryType,
-  isPasscodeAuthAvailable,
-  resetGenericPassword,
   setGenericPassword,
-  STORAGE_TYPE,
 } from 'react-native-keychain';
 import type {
   AuthenticationPrompt,
@@ -16,92 +13,89 @@ import type {
   Authenticator,
 } from '../platform/security';
 import type { KeychainService } from './secureStorage';
+import { getAndroidModule } from './specs/NativeHashpennyAndroid';
 
-/** A keychain item whose only purpose is the prompt that reading it shows. */
-interface ProtectedItem {
-  service: KeychainService;
-  accessControl: ACCESS_CONTROL;
+function hasEnrolledBiometrics(): Promise<boolean> {
+  return getSupportedBiometryType().then(Boolean, () => false);
 }
 
-const BIOMETRIC_ITEM: ProtectedItem = {
-  service: 'biometricCheck',
-  accessControl: ACCESS_CONTROL.BIOMETRY_CURRENT_SET,
-};
-
-/** On these, BiometricPrompt rejects BIOMETRIC_STRONG | DEVICE_CREDENTIAL. */
-const BIOMETRICS_ONLY_API_LEVELS = [28, 29];
-
-function getScreenLockItem(): ProtectedItem {
-  const isBiometricsOnly =
-    Platform.OS === 'android' &&
-    BIOMETRICS_ONLY_API_LEVELS.includes(Platform.Version);
-  return {
-    service: 'screenLockCheck',
-    accessControl: isBiometricsOnly
-      ? ACCESS_CONTROL.BIOMETRY_ANY
-      : ACCESS_CONTROL.BIOMETRY_ANY_OR_DEVICE_PASSCODE,
-  };
-}
-
-function mapKeychainError(error: { code?: string }): AuthenticationResult {
+function mapPromptError(error: { code?: string }): AuthenticationResult {
   switch (error.code) {
     case ERROR_CODE.AUTH_CANCELED:
       return 'cancelled';
     case ERROR_CODE.AUTH_INVALIDATED:
+    case ERROR_CODE.PASSCODE_NOT_SET:
       return 'unavailable';
     default:
       return 'failed';
   }
 }
 
-/** Android shows no prompt within 5 s of the phone's last authentication. */
-async function readItem(
-  item: ProtectedItem,
+/** The item's only purpose is the prompt that reading it shows. */
+function readItem(
+  service: KeychainService,
   authenticationPrompt: AuthenticationPrompt,
 ): Promise<AuthenticationResult> {
-  const credentials = await getGenericPassword({
-    ...item,
-    authenticationPrompt,
-  });
-  return credentials ? 'succeeded' : 'unavailable';
+  return getGenericPassword({ service, authenticationPrompt }).then(
+    credentials => (credentials ? 'succeeded' : 'unavailable'),
+    mapPromptError,
+  );
 }
 
-/** Shows one prompt: Android's for the write, or iOS's for the read. */
-async function createAndReadItem(
-  item: ProtectedItem,
-  authenticationPrompt: AuthenticationPrompt,
+function createAndReadItem(
+  service: KeychainService,
+  accessControl: ACCESS_CONTROL,
+  prompt: AuthenticationPrompt,
 ): Promise<AuthenticationResult> {
-  // A write alone would reuse an invalidated Android key.
-  await resetGenericPassword({ service: item.service });
-  await setGenericPassword(item.service, item.service, {
-    ...item,
-    authenticationPrompt,
+  return setGenericPassword(service, service, {
+    service,
+    accessControl,
     accessible: ACCESSIBLE.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,
-    // Without it, Android may select a storage that needs no authentication.
-    storage: STORAGE_TYPE.AES_GCM,
-  });
-  return readItem(item, authenticationPrompt);
+  }).then(() => readItem(service, prompt), mapPromptError);
 }
 
-export const authenticator: Authenticator = {
-  hasEnrolledBiometrics: () =>
-    getSupportedBiometryType().then(Boolean, () => false),
+const iosAuthenticator: Authenticator = {
+  hasEnrolledBiometrics,
 
   registerBiometrics: prompt =>
-    createAndReadItem(BIOMETRIC_ITEM, prompt).catch(mapKeychainError),
+    createAndReadItem(
+      'biometricCheck',
+      ACCESS_CONTROL.BIOMETRY_CURRENT_SET,
+      prompt,
+    ),
 
-  promptBiometrics: prompt =>
-    readItem(BIOMETRIC_ITEM, prompt).catch(mapKeychainError),
+  promptBiometrics: prompt => readItem('biometricCheck', prompt),
 
-  async promptScreenLock(prompt) {
-    const result = await createAndReadItem(getScreenLockItem(), prompt).catch(
-      mapKeychainError,
-    );
-    if (result !== 'failed') {
-      return result;
-    }
-    // Checked last, because it is always false below Android API level 30.
-    const hasScreenLock = await isPasscodeAuthAvailable().catch(() => true);
-    return hasScreenLock ? 'failed' : 'unavailable';
-  },
+  promptScreenLock: prompt =>
+    createAndReadItem('screenLockCheck', ACCESS_CONTROL.USER_PRESENCE, prompt),
 };
+
+/**
+ * On Android, react-native-keychain reads a protected item without a prompt
+ * for 5 s after any unlock of the phone, including one with the phone's PIN.
+ */
+const androidAuthenticator: Authenticator = {
+  hasEnrolledBiometrics,
+
+  registerBiometrics: prompt =>
+    getAndroidModule()
+      .createBiometricKey()
+      .then(
+        () => androidAuthenticator.promptBiometrics(prompt),
+        mapPromptError,
+      ),
+
+  promptBiometrics: ({ title, cancel }) =>
+    getAndroidModule()
+      .promptBiometrics(title, cancel)
+      .then(() => 'succeeded', mapPromptError),
+
+  promptScreenLock: ({ title }) =>
+    getAndroidModule()
+      .promptScreenLock(title)
+      .then(() => 'succeeded', mapPromptError),
+};
+
+export function getAuthenticator(): Authenticator {
+  return Platform.OS === 'android' ? androidAuthenticator : iosAuthenticator;
+}

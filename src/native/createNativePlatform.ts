@@ -6,11 +6,11 @@ import { createDropboxRemote } from '../services/dropbox/createDropboxRemote';
 import { DROPBOX_ENDPOINTS } from '../services/dropbox/options';
 import { appSwitcherCover } from './appSwitcherCover';
 import { archiver } from './archiver';
-import { authenticator } from './authenticator';
+import { getAuthenticator } from './authenticator';
 import { getDropboxAppKey } from './buildSettings';
 import { clock } from './clock';
 import { device, lifecycle, links } from './device';
-import { fileDialogs } from './fileDialogs';
+import { createFileDialogs } from './fileDialogs';
 import { fileSystem } from './fileSystem';
 import { secureStorage } from './secureStorage';
 import { openSqlConnection } from './sql';
@@ -41,9 +41,9 @@ export function createNativePlatform(): AppPlatform {
     flags: createAsyncStorage('flags'),
     fileSystem,
     archiver,
-    fileDialogs,
+    fileDialogs: createFileDialogs(lifecycle),
     secureStorage,
-    authenticator,
+    authenticator: getAuthenticator(),
     appSwitcherCover,
     widget,
     backupRemote: createBackupRemote(),

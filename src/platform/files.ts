@@ -61,5 +61,5 @@ export interface FileDialogs {
    * Keeps the system's dialogs off the lock screen. While suspended, a share is
    * cancelled, and a pick waits to reopen its picker.
    */
-  setSuspended?(isSuspended: boolean): void;
+  setSuspended(isSuspended: boolean): void;
 }
