@@ -21,6 +21,7 @@ export const common = {
   untagged: '(ohne Hashtag)',
   usageCount_one: '{{count, number}}-mal verwendet',
   usageCount_other: '{{count, number}}-mal verwendet',
+  totals: { expense: 'Ausgaben', income: 'Einnahmen' },
   tabs: {
     Home: 'Start',
     Calendar: 'Kalender',

@@ -21,6 +21,7 @@ export const common = {
   untagged: '(untagged)',
   usageCount_one: '{{count, number}} use',
   usageCount_other: '{{count, number}} uses',
+  totals: { expense: 'Expense', income: 'Income' },
   tabs: {
     Home: 'Home',
     Calendar: 'Calendar',

@@ -19,6 +19,7 @@ export const common = {
   tryAgain: '다시 시도',
   untagged: '(태그 없음)',
   usageCount_other: '{{count, number}}회 사용',
+  totals: { expense: '지출', income: '수입' },
   tabs: {
     Home: '홈',
     Calendar: '달력',

@@ -20,8 +20,11 @@ export function CalendarHeader({ book }: { book: Book }): ReactElement {
   const [month, selectMonth] = useSelectedMonth();
   const { data: totals, isError } = useMonthTotals(book.id, month);
   const figures = [
-    { label: t('common.income'), amountMinor: totals?.incomeMinor },
-    { label: t('common.expense'), amountMinor: totals && -totals.expenseMinor },
+    { label: t('common.totals.income'), amountMinor: totals?.incomeMinor },
+    {
+      label: t('common.totals.expense'),
+      amountMinor: totals && -totals.expenseMinor,
+    },
     { label: t('common.balance'), amountMinor: totals?.balanceMinor },
   ];
   const figureWidth = (width - 2 * spacing.xxl) / figures.length;

@@ -54,7 +54,7 @@ export const HeatCell = memo(function HeatDayCell({
       numberColor={isFuture && !totals ? 'onSurfaceVariant' : 'onSurface'}
       accessibleDetails={amounts.map(
         ({ type, amountMinor }) =>
-          `${t(`common.${type}`)} ${formatAmount(amountMinor, currency)}`,
+          `${t(`common.totals.${type}`)} ${formatAmount(amountMinor, currency)}`,
       )}
       style={[
         styles.cell,

@@ -39,7 +39,7 @@ export function SummaryCard({
   const backgroundColor = useTheme().colors[`${type}Background`];
   const { formatSignedPercent } = useFormatter();
   const { isLargeText, isNarrow } = useScreenMetrics();
-  const title = t(`common.${type}`);
+  const title = t(`common.totals.${type}`);
   const signedMinor = amountMinor && getSignedAmount(type, amountMinor);
   const nameParts = [title, useTotalLabel(signedMinor, currency, hasError)];
   if (changeRatio !== null) {

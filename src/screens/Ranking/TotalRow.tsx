@@ -41,8 +41,8 @@ export function TotalRow({
       <SegmentedToggle
         isOnHeader
         options={[
-          { value: 'expense', label: t('common.expense') },
-          { value: 'income', label: t('common.income') },
+          { value: 'expense', label: t('common.totals.expense') },
+          { value: 'income', label: t('common.totals.income') },
         ]}
         selectedValue={type}
         onChange={onChangeType}

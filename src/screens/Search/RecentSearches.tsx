@@ -27,7 +27,7 @@ export function RecentSearches(): ReactElement | null {
           title={getTermsLabel(t, filter)}
           subtitle={[
             getRangeLabel(t, formatter, filter.range, today),
-            filter.type && t(`common.${filter.type}`),
+            filter.type && t(`common.totals.${filter.type}`),
             filter.isAllBooks && t('common.allBooks'),
           ]
             .filter(Boolean)

@@ -4,11 +4,12 @@ import { FittedText } from '../../../components/FittedText/FittedText';
 import { toMajorUnits } from '../../../domain/money';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { CONTROL_MAX_FONT_SCALE } from '../../../styles/layout';
-import { LABEL_WIDTH, useStyles } from './styles';
+import { useStyles } from './styles';
 
 interface AxisLabelsProps {
   axisMaxMinor: number;
   currency: string;
+  plotLeft: number;
   plotWidth: number;
 }
 
@@ -17,6 +18,7 @@ const MIN_ABBREVIATED_AMOUNT = 100_000;
 export function AxisLabels({
   axisMaxMinor,
   currency,
+  plotLeft,
   plotWidth,
 }: AxisLabelsProps): ReactElement {
   const styles = useStyles();
@@ -30,7 +32,7 @@ export function AxisLabels({
   }
 
   return (
-    <View style={[styles.axis, { marginLeft: LABEL_WIDTH - tickSpacing / 2 }]}>
+    <View style={[styles.axis, { marginLeft: plotLeft - tickSpacing / 2 }]}>
       {[0, axisMaxMinor / 2, axisMaxMinor].map(tickMinor => (
         <View key={tickMinor} style={[styles.tick, { width: tickSpacing }]}>
           <FittedText

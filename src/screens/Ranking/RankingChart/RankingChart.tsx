@@ -17,18 +17,22 @@ import {
   CONTROL_MAX_FONT_SCALE,
   useScreenMetrics,
 } from '../../../styles/layout';
-import { size, spacing } from '../../../styles/tokens';
+import { estimateTextWidth } from '../../../styles/textWidth';
+import { size, spacing, typography } from '../../../styles/tokens';
 import { AxisLabels } from './AxisLabels';
 import { BarPlot } from './BarPlot';
 import { ChartTitle } from './ChartTitle';
 import { describeChange } from './describeChange';
-import { CHANGE_WIDTH, LABEL_WIDTH, useStyles } from './styles';
+import { CHANGE_WIDTH, useStyles } from './styles';
 
 interface RankingChartProps {
   report: RankingReport;
   currency: string;
   type: EntryType;
 }
+
+const MIN_LABEL_WIDTH = 80;
+const MAX_LABEL_RATIO = 0.4;
 
 export function RankingChart({
   report,
@@ -43,8 +47,15 @@ export function RankingChart({
   const bars = getChartBars(report);
   const axisMaxMinor = getAxisMaxMinor(bars, currency);
   const contentWidth = width - 2 * (size.screenMargin + spacing.lg);
+  const labelWidths = bars.map(bar =>
+    estimateTextWidth(getTagLabel(t, bar.tagName), typography.label.fontSize),
+  );
+  const labelWidth = Math.min(
+    Math.max(MIN_LABEL_WIDTH, ...labelWidths) + spacing.xs,
+    contentWidth * MAX_LABEL_RATIO,
+  );
   const plotWidth =
-    contentWidth - LABEL_WIDTH - (comparison ? CHANGE_WIDTH : spacing.xxl);
+    contentWidth - labelWidth - (comparison ? CHANGE_WIDTH : spacing.xxl);
 
   function describeBar(bar: ChartBar): string {
     const values = {
@@ -72,7 +83,7 @@ export function RankingChart({
       <ChartTitle comparison={comparison} />
       <View accessible role="img" aria-label={bars.map(describeBar).join('; ')}>
         <View aria-hidden>
-          <View style={styles.plot}>
+          <View style={[styles.plot, { left: labelWidth }]}>
             <BarPlot
               bars={bars}
               axisMaxMinor={axisMaxMinor}
@@ -85,7 +96,7 @@ export function RankingChart({
                 variant="label"
                 numberOfLines={1}
                 maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
-                style={styles.label}>
+                style={[styles.label, { width: labelWidth }]}>
                 {getTagLabel(t, bar.tagName)}
               </AppText>
               {comparison && renderChange(bar)}
@@ -95,6 +106,7 @@ export function RankingChart({
           <AxisLabels
             axisMaxMinor={axisMaxMinor}
             currency={currency}
+            plotLeft={labelWidth}
             plotWidth={plotWidth}
           />
         </View>

@@ -2,7 +2,6 @@ import { createThemedStyles } from '../../../styles/theme';
 import { radius, spacing } from '../../../styles/tokens';
 
 export const ROW_HEIGHT = 31;
-export const LABEL_WIDTH = 84;
 export const CHANGE_WIDTH = 52;
 
 export const useStyles = createThemedStyles(({ colors }) => ({
@@ -31,7 +30,7 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.chartComparison,
   },
   legendText: { flexShrink: 1 },
-  plot: { position: 'absolute', top: 0, left: LABEL_WIDTH },
+  plot: { position: 'absolute', top: 0 },
   labelRow: {
     height: ROW_HEIGHT,
     flexDirection: 'row',
@@ -39,7 +38,7 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'space-between',
     paddingBottom: 7,
   },
-  label: { width: LABEL_WIDTH - spacing.xs },
+  label: { paddingRight: spacing.xs },
   axis: { flexDirection: 'row', marginTop: spacing.xxs },
   tick: { alignItems: 'center' },
 }));

@@ -36,7 +36,7 @@ export function TrendTotals({
       <View style={styles.total}>
         <AppText variant="label" color="onSurfaceVariant">
           {trend.hasBothTypes
-            ? `${periodText} · ${t(`common.${trend.type}`)}`
+            ? `${periodText} · ${t(`common.totals.${trend.type}`)}`
             : periodText}
         </AppText>
         <AmountText

@@ -15,7 +15,7 @@ export function TypeFilter(): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function getTypeLabel(type: EntryType | null): string {
-    return type ? t(`common.${type}`) : t('search.anyType');
+    return type ? t(`common.totals.${type}`) : t('search.anyType');
   }
 
   return (

@@ -69,13 +69,13 @@ export function TotalCard({
       {hasTypeTotals && (
         <View style={styles.typeTotals}>
           <LabeledAmount
-            label={t('common.income')}
+            label={t('common.totals.income')}
             text={incomeText}
             color="income"
             maxWidth={textWidth}
           />
           <LabeledAmount
-            label={t('common.expense')}
+            label={t('common.totals.expense')}
             text={expenseText}
             maxWidth={textWidth}
           />
