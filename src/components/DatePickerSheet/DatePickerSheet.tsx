@@ -38,12 +38,17 @@ export function DatePickerSheet({
 
   return (
     <BottomSheet title={title} onClose={onClose}>
-      <View style={styles.controls}>
+      <View style={[styles.controls, !isNarrow && styles.inlineControls]}>
         <View style={styles.shortcuts}>
-          <Chip label={t('calendar.today')} onPress={() => selectDate(today)} />
+          <Chip
+            label={t('calendar.today')}
+            onPress={() => selectDate(today)}
+            style={styles.shortcut}
+          />
           <Chip
             label={t('calendar.yesterday')}
             onPress={() => selectDate(shiftDate(today, -1))}
+            style={styles.shortcut}
           />
         </View>
         <MonthSwitcher month={month} onChangeMonth={setMonth} />

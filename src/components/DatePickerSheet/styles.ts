@@ -5,14 +5,14 @@ import { spacing } from '../../styles/tokens';
 const GRID_HEIGHT = 320;
 
 export const styles = StyleSheet.create({
-  controls: {
+  controls: { gap: spacing.xs, marginBottom: spacing.md },
+  inlineControls: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    gap: spacing.xs,
-    marginBottom: spacing.md,
   },
   shortcuts: { flexDirection: 'row', gap: spacing.xs },
+  shortcut: { flexGrow: 1 },
   grid: { minHeight: GRID_HEIGHT },
   // Keeps each cell 44 wide on a 320-wide screen.
   fullWidthGrid: { marginHorizontal: -10 },
