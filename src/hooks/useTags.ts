@@ -3,6 +3,6 @@ import { listTags } from '../database/tags';
 import type { Tag } from '../domain/types';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
-export function useTags(): UseQueryResult<Tag[]> {
-  return useDatabaseQuery(['tags'], listTags);
+export function useTags(isEnabled: boolean = true): UseQueryResult<Tag[]> {
+  return useDatabaseQuery(['tags'], listTags, { enabled: isEnabled });
 }

@@ -1,10 +1,11 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import type { ViewStyle } from 'react-native';
 import {
   Easing,
   ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
+  withDelay,
   withSequence,
   withTiming,
   type WithTimingConfig,
@@ -26,6 +27,21 @@ export function getMoveTiming(name: DurationName): WithTimingConfig {
 /** For opacity, which also animates under reduced motion. */
 export function getFadeTiming(name: DurationName): WithTimingConfig {
   return { ...getMoveTiming(name), reduceMotion: ReduceMotion.Never };
+}
+
+/** Fades in or out once, `delayMs` after mount. */
+export function useDelayedFade(
+  direction: 'in' | 'out',
+  durationName: DurationName,
+  delayMs: number,
+): AnimatedViewStyle {
+  const endOpacity = direction === 'in' ? 1 : 0;
+  const opacity = useSharedValue(1 - endOpacity);
+  useEffect(() => {
+    const fade = withTiming(endOpacity, getFadeTiming(durationName));
+    opacity.set(withDelay(delayMs, fade, ReduceMotion.Never));
+  }, [delayMs, durationName, endOpacity, opacity]);
+  return useAnimatedStyle<ViewStyle>(() => ({ opacity: opacity.value }));
 }
 
 /** The horizontal shake that marks rejected input. */

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { CONTROL_MAX_FONT_SCALE } from '../../styles/layout';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../IconButton/IconButton';
@@ -18,7 +18,6 @@ export interface StepperProps {
     nextLabel: string;
     onStep: (direction: -1 | 1) => void;
   };
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A dark tile with a centre button between two arrows. */
@@ -28,11 +27,10 @@ export function Stepper({
   accessibleName,
   onPress,
   steps,
-  style,
 }: StepperProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.tile, style]}>
+    <View style={styles.tile}>
       {steps && (
         <IconButton
           icon="chevron-left"

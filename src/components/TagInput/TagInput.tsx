@@ -40,8 +40,7 @@ interface TagInputProps {
   existingTags: Tag[];
   /** Shows the focus border and the suggestions. See `useActiveField`. */
   isActive: boolean;
-  autoFocus?: boolean;
-  onFocus?: () => void;
+  onFocus: () => void;
   /** Called when the return key has committed the text. */
   onSubmit: () => void;
   placeholder?: string;
@@ -58,7 +57,6 @@ export function TagInput({
   onChangeText,
   existingTags,
   isActive,
-  autoFocus,
   onFocus,
   onSubmit,
   placeholder,
@@ -135,8 +133,7 @@ export function TagInput({
         trailing={trailing}
         defaultValue={text}
         onChangeText={changeText}
-        autoFocus={autoFocus}
-        onFocus={() => onFocus?.()}
+        onFocus={() => onFocus()}
         onSubmitEditing={submitText}
         enterKeyHint="done"
         submitBehavior="submit"

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TagInput } from '../../../components/TagInput/TagInput';
-import { listTags } from '../../../database/tags';
 import type { EntryDraft } from '../../../domain/entryDraft';
 import { MAX_TAGS_PER_ENTRY } from '../../../domain/tags';
-import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
+import { useTags } from '../../../hooks/useTags';
 import { useScreenMetrics } from '../../../styles/layout';
 import type { EditorFieldProps } from './fieldProps';
 import { LimitCounter } from './LimitCounter';
@@ -25,9 +24,7 @@ export function TagField({
   const { field, fieldState } = useController({ control, name: 'tagText' });
   const [tagNames, setTagNames] = useDraftTags();
   // Counting every tag's uses grows with the history, so it waits for focus.
-  const { data: existingTags = [] } = useDatabaseQuery(['tags'], listTags, {
-    enabled: isActive,
-  });
+  const { data: existingTags = [] } = useTags(isActive);
 
   function changeText(text: string): void {
     field.onChange(text);
