@@ -100,7 +100,7 @@ it('closes the month sheet on Android Back', async () => {
 
 it('shows a dash for each total after a failed read', async () => {
   const { connection } = await renderCalendar();
-  failStatements(connection, /FROM entry/);
+  failStatements(connection, /AS incomeMinor/);
 
   await pressControl('Next month');
 

@@ -137,7 +137,7 @@ describe('a failed load', () => {
   it('ends the loading state of the totals', async () => {
     const { connection } = await renderApp({ entries });
     await screen.findByText('Today');
-    failStatements(connection, /FROM entry/);
+    failStatements(connection, /AS incomeMinor/);
 
     await pressControl('Next month');
 
