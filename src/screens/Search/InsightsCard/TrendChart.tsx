@@ -21,6 +21,11 @@ const MIN_BAR_HEIGHT = 2;
 /** The distance from the last bar within which two values would overlap. */
 const MIN_VALUE_DISTANCE = 2;
 
+/** Shortens "10월" to "10", which fits under a bar. */
+function removeMonthSuffix(label: string): string {
+  return label.replace(/^(\d+)\D+$/, '$1');
+}
+
 export function AverageLine({
   y,
   width,
@@ -103,7 +108,7 @@ export function TrendChart({
                 />
               )}
               <FittedText
-                text={formatMonth(month, 'narrowMonth')}
+                text={removeMonthSuffix(formatMonth(month, 'narrowMonth'))}
                 variant="caption"
                 color={index === lastIndex ? 'onSurface' : 'onSurfaceVariant'}
                 maxFontSizeMultiplier={1}

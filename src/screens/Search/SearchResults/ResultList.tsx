@@ -1,10 +1,13 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EntryList } from '../../../components/EntryList/EntryList';
-import type { EntrySection } from '../../../components/EntryList/listItems';
+import type {
+  EntrySection,
+  SectionHeading,
+} from '../../../components/EntryList/listItems';
 import { getMonthKey, getYear } from '../../../domain/dates';
 import type { SearchCriteria } from '../../../domain/search';
-import type { Book, Entry } from '../../../domain/types';
+import type { Book, Entry, MonthKey } from '../../../domain/types';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { LoadedSearchResults } from '../../../hooks/useSearchResults';
 import { useToday } from '../../../hooks/useToday';
@@ -16,19 +19,28 @@ interface ResultListProps {
   results: LoadedSearchResults;
 }
 
+/** The year is the lighter detail, unless the language puts it first. */
+function buildMonthHeading(
+  month: MonthKey,
+  { formatMonth }: DateFormatter,
+): SectionHeading {
+  const year = String(getYear(month));
+  const fullTitle = formatMonth(month, 'monthYear');
+  return fullTitle.startsWith(year)
+    ? { title: fullTitle }
+    : { title: formatMonth(month, 'month'), detail: year };
+}
+
 function groupByMonth(
   entries: Entry[],
-  { formatMonth }: DateFormatter,
+  formatter: DateFormatter,
 ): EntrySection[] {
   const sectionsByMonth = new Map<string, EntrySection>();
   for (const entry of entries) {
     const month = getMonthKey(entry.date);
     const section = sectionsByMonth.get(month) ?? {
       key: month,
-      heading: {
-        title: formatMonth(month, 'month'),
-        detail: String(getYear(month)),
-      },
+      heading: buildMonthHeading(month, formatter),
       entries: [],
     };
     section.entries.push(entry);
