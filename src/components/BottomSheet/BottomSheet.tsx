@@ -23,6 +23,7 @@ interface BottomSheetProps extends SheetHeaderProps {
   children: ReactNode;
   /** Stays fixed below the content. */
   footer?: ReactNode;
+  /** Required for a text input: only this layout avoids the keyboard. */
   isFullHeight?: boolean;
   /** Pass false when `children` is a virtualized list. */
   isScrollable?: boolean;
@@ -61,9 +62,7 @@ function SheetPanel({
   });
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.container, { paddingTop }]}>
+    <View style={[styles.container, { paddingTop }]}>
       <StatusBar barStyle="light-content" />
       <Scrim
         progress={progress}
@@ -81,23 +80,29 @@ function SheetPanel({
             <SheetHeader {...headerProps} />
           </View>
         </GestureDetector>
-        {isScrollable ? (
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.content,
-              !footer && { paddingBottom },
-            ]}>
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
-        {footer && (
-          <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
-        )}
+        <KeyboardAvoidingView
+          enabled={isFullHeight}
+          behavior="padding"
+          keyboardVerticalOffset={paddingTop}
+          style={isFullHeight ? styles.fill : styles.fittedBody}>
+          {isScrollable ? (
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.content,
+                !footer && { paddingBottom },
+              ]}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          {footer && (
+            <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+          )}
+        </KeyboardAvoidingView>
       </Animated.View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }

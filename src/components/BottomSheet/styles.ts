@@ -11,6 +11,7 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   fill: { flex: 1 },
+  fittedBody: { flexShrink: 1 },
   handle: {
     width: 36,
     height: 4,

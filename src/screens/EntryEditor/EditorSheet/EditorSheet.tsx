@@ -114,21 +114,24 @@ export function EditorSheet({
       <Animated.View style={[styles.scrim, { height }, scrimStyle]} />
       <GestureHandlerRootView style={[{ height }, !isOpen && styles.inert]}>
         <OverlayHost ref={overlayHostRef}>
-          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-            <Pressable
-              aria-hidden
-              tabIndex={-1}
-              onPress={onClose}
-              style={{ height: topGap }}
-            />
-            <Animated.View
-              role="dialog"
-              aria-label={t(`editor.titles.${targetKind}`)}
-              onAccessibilityEscape={onClose}
-              style={[styles.panel, dragStyle]}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={{ height: topGap }}
+          />
+          <Animated.View
+            role="dialog"
+            aria-label={t(`editor.titles.${targetKind}`)}
+            onAccessibilityEscape={onClose}
+            style={[styles.panel, dragStyle]}>
+            <KeyboardAvoidingView
+              behavior="padding"
+              keyboardVerticalOffset={topGap}
+              style={styles.fill}>
               {renderContent(dragGesture)}
-            </Animated.View>
-          </KeyboardAvoidingView>
+            </KeyboardAvoidingView>
+          </Animated.View>
         </OverlayHost>
       </GestureHandlerRootView>
       <BackgroundCover />
