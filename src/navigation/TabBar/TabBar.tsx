@@ -1,12 +1,15 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useScreenMetrics, useTabBarLayout } from '../../styles/layout';
 import type { TabParamList } from '../types';
 import { AddButton } from './AddButton';
 import { BottomFade } from './BottomFade';
 import { useStyles } from './styles';
 import { TabButton } from './TabButton';
+
+/** VoiceOver has no trait for `tablist`. */
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
@@ -32,7 +35,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
         { paddingBottom: bottomOffset },
       ]}>
       <BottomFade bottomOffset={bottomOffset} />
-      <View role="tablist" style={styles.bar}>
+      <View collapsable={false} accessibilityRole={BAR_ROLE} style={styles.bar}>
         {state.routes.map((route, index) => (
           <TabButton
             key={route.key}
