@@ -20,6 +20,7 @@ export const editor = {
   draftRestored: 'Dein Entwurf',
   discard: 'Verwerfen',
   saved: 'Für den {{date}} in „{{book}}“ gespeichert',
+  scheduled: 'Wird ab dem {{date}} in „{{book}}“ eingetragen',
   overBudget: '{{name}} liegt jetzt {{amount}} über dem Budget',
   repeat: {
     title: 'Wiederholen',

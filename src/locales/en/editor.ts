@@ -20,6 +20,7 @@ export const editor = {
   draftRestored: 'Unsaved draft',
   discard: 'Discard',
   saved: 'Saved to {{book}} for {{date}}',
+  scheduled: 'Will be added to {{book}} from {{date}}',
   overBudget: '{{name}} is now {{amount}} over budget',
   repeat: {
     title: 'Repeat',

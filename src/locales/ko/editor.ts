@@ -20,6 +20,7 @@ export const editor = {
   draftRestored: '작성 중이던 내용이에요',
   discard: '버리기',
   saved: '{{book}}의 {{date}} 내역으로 저장했어요',
+  scheduled: '{{date}}부터 {{book}}에 추가돼요',
   overBudget: '{{name}} 예산을 {{amount}} 초과했어요',
   repeat: {
     title: '반복',

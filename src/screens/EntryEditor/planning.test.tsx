@@ -30,6 +30,22 @@ describe('Repeat', () => {
     ]);
   });
 
+  it('names the first date of a rule that starts later', async () => {
+    await renderApp();
+
+    await openNewEntry();
+    await typeAmount('9');
+    await pressControl('Date, Today');
+    await pressControl('October 30, 2026');
+    await pressControl('Repeat, No repeat');
+    await pressControl(/^Monthly/, 'radio');
+    await saveAndClose();
+
+    expect(
+      screen.getByText('Will be added to Household from Oct 30, 2026'),
+    ).toBeOnTheScreen();
+  });
+
   it('is not offered on an entry that a rule posted', async () => {
     await renderApp({
       entries: [buildEntry({ note: 'Rent', isRecurring: true })],

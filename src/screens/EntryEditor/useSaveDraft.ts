@@ -3,15 +3,19 @@ import {
   useMutation,
   type UseMutationResult,
 } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { showNotice } from '../../components/Notice/showNotice';
 import { findExceededBudgets } from '../../database/budgets';
 import { saveEntry } from '../../database/entries';
 import { toLocalDate } from '../../domain/dates';
 import { getDefaultDate, type EditorTarget } from '../../domain/entryDraft';
 import type { Book } from '../../domain/types';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import {
   saveRecurringRule,
   saveRepeatingEntry,
+  type RepeatingEntry,
 } from '../../services/recurring/ruleChanges';
 import type { ValidDraft } from './draftResolver';
 import { useRevealSavedEntry } from './useRevealSavedEntry';
@@ -40,9 +44,21 @@ export function useSaveDraft({
   onSuccess,
   onError,
 }: SaveDraftOptions): UseMutationResult<void, Error, ValidDraft> {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
   const context = useServiceContext();
   const { database, platform } = context;
   const revealSavedEntry = useRevealSavedEntry(target, book, isDayListFocused);
+
+  /** The entry has no row until its rule posts it. */
+  async function scheduleEntry(repeatingEntry: RepeatingEntry): Promise<void> {
+    await saveRepeatingEntry(context, repeatingEntry);
+    const date = formatDate(repeatingEntry.entry.date, 'monthDayYear');
+    showNotice({
+      icon: 'repeat',
+      message: t('editor.scheduled', { book: book.name, date }),
+    });
+  }
 
   async function saveDraft({
     frequency,
@@ -64,6 +80,10 @@ export function useSaveDraft({
     }
     const isRecurring = target.kind === 'entry' && target.entry.isRecurring;
     const entry = { ...fields, bookId: book.id, date, isRecurring };
+    if (target.kind === 'newEntry' && frequency && date > today) {
+      await scheduleEntry({ entry, frequency });
+      return;
+    }
     const exceededBudgets = await findExceededBudgets(database, entry);
     await (frequency
       ? saveRepeatingEntry(context, { entry, frequency })
