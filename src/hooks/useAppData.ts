@@ -7,7 +7,7 @@ import { DATABASE_QUERY_PREFIX } from './queryClient';
 import { useDatabase } from './useServiceContext';
 
 /** Loaded before the first screen, so its hooks have no loading state. */
-export interface AppData {
+interface AppData {
   books: Book[];
   settings: Settings;
 }

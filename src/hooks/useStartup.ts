@@ -13,13 +13,13 @@ import { DEFAULT_BOOK_COLOR } from '../styles/bookColors';
 import { createQueryClient } from './queryClient';
 import { getAppDataQuery } from './useAppData';
 
-export interface AppRuntime {
+interface AppRuntime {
   services: ServiceContext;
   queryClient: QueryClient;
   store: AppStore;
 }
 
-export type StartupState =
+type StartupState =
   | { status: 'loading' }
   | { status: 'failed'; error: unknown; retryStartup: () => void }
   | { status: 'ready'; runtime: AppRuntime };

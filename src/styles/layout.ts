@@ -38,7 +38,7 @@ export function useBottomPadding(): number {
   return Math.max(useSafeAreaInsets().bottom + spacing.sm, spacing.lg);
 }
 
-export interface TabBarLayout {
+interface TabBarLayout {
   bottomOffset: number;
   /** From the screen's bottom edge to the top of the bar or its add button. */
   coveredHeight: number;

@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import tokens from './designTokens.json';
 
-export type Colors = typeof tokens.color.light;
+type Colors = typeof tokens.color.light;
 export type ColorName = Exclude<keyof Colors, 'heatScale'>;
 
 export interface Theme {

@@ -14,7 +14,7 @@ import Animated, {
 import { getFadeTiming } from '../../styles/animation';
 import { motion } from '../../styles/tokens';
 
-export interface ScalePressableProps extends Omit<
+interface ScalePressableProps extends Omit<
   PressableProps,
   'children' | 'style' | 'onPressIn' | 'onPressOut'
 > {

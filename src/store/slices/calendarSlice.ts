@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { getMonthKey } from '../../domain/dates';
 import type { LocalDate, MonthKey } from '../../domain/types';
 
-export interface CalendarState {
+interface CalendarState {
   today: LocalDate;
   /** Its month is the selected month of Home, Calendar and Ranking. */
   selectedDate: LocalDate;

@@ -15,7 +15,7 @@ export interface KeptDraft {
   currency: string;
 }
 
-export interface EntryEditorState {
+interface EntryEditorState {
   /** Null while the editor is closed. */
   target: EditorTarget | null;
   /** Increases on every open, which gives each one its own form state. */

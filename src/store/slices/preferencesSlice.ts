@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Appearance } from '../../domain/types';
 
-export interface PreferencesState {
+interface PreferencesState {
   currentBookId: string | null;
   appearance: Appearance;
 }

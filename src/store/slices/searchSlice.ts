@@ -13,7 +13,7 @@ import {
   type TagChange,
 } from '../events';
 
-export interface SearchState {
+interface SearchState {
   filter: SearchFilter;
   /** Newest first. */
   recentFilters: SearchFilter[];
