@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { getMaskedAmount } from '../../../components/AmountInput/amountDisplay';
 import { AppText } from '../../../components/AppText/AppText';
 import { FittedText } from '../../../components/FittedText/FittedText';
 import { ScalePressable } from '../../../components/ScalePressable/ScalePressable';
+import { evaluateAmount } from '../../../domain/amountExpression';
 import type { EditorTarget, EntryDraft } from '../../../domain/entryDraft';
+import { getSignedAmount } from '../../../domain/money';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { CONTROL_MAX_FONT_SCALE } from '../../../styles/layout';
 import { useStyles } from './styles';
@@ -28,7 +29,9 @@ export function DraftSummary({
   const { control } = useFormContext<EntryDraft>();
   const [type, amount] = useWatch({ control, name: ['type', 'amount'] });
   const { dateLabel } = useDraftDate(target);
-  const { text } = getMaskedAmount(useFormatter(), amount, currency, type);
+  const { formatSignedAmount } = useFormatter();
+  const { amountMinor } = evaluateAmount(amount, currency);
+  const text = formatSignedAmount(getSignedAmount(type, amountMinor), currency);
   return (
     <ScalePressable
       aria-label={t('editor.editAmount', { amount: text })}
