@@ -21,7 +21,7 @@ export function useDatabaseQuery<Data>(
   readData: (database: Database) => Promise<Data>,
   options?: Pick<
     UseQueryOptions<Data>,
-    'enabled' | 'gcTime' | 'placeholderData'
+    'enabled' | 'gcTime' | 'placeholderData' | 'structuralSharing'
   >,
 ): UseQueryResult<Data> {
   const database = useDatabase();

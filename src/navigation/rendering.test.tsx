@@ -33,6 +33,20 @@ it('re-renders the list on Save, but not on "+" or a keypad press', async () => 
   expect(list.hasRendered()).toBe(true);
 });
 
+it("does not re-render another day's row on Save", async () => {
+  await renderApp({
+    entries: [buildEntry({ date: '2026-10-03', note: 'Tea' })],
+  });
+  const initialProps = (await screen.findByText('Tea')).props;
+
+  await openNewEntry();
+  await typeAmount('5');
+  await saveAndClose();
+  await screen.findByText('Today');
+
+  expect(screen.getByText('Tea').props).toBe(initialProps);
+});
+
 it('does not re-render a hidden tab on a month change', async () => {
   await renderHome();
   await pressControl('Ranking', 'tab');

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useScreenMetrics } from '../../styles/layout';
 import { size } from '../../styles/tokens';
@@ -7,7 +7,7 @@ import { SectionHeader } from '../SectionHeader/SectionHeader';
 import type { SectionHeading } from './listItems';
 import { useStyles } from './styles';
 
-export function HeadingCell({
+export const HeadingCell = memo(function SectionHeadingCell({
   title,
   detail,
   subtotal,
@@ -32,4 +32,4 @@ export function HeadingCell({
       />
     </View>
   );
-}
+});

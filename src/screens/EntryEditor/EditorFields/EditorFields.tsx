@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 import type { EntryDraft } from '../../../domain/entryDraft';
@@ -21,7 +21,7 @@ interface EditorFieldsProps {
 }
 
 /** The scrolling part of the editor: the note, the tags and the suggestions. */
-export function EditorFields({
+export const EditorFields = memo(function NoteAndTagFields({
   bookId,
   activeField,
   onActivateField,
@@ -68,4 +68,4 @@ export function EditorFields({
       {activeField !== 'tags' && <FrequentTags bookId={bookId} />}
     </ScrollView>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -29,7 +29,7 @@ interface AmountPanelProps extends AmountFieldProps {
 /** Beside the date, a smaller amount than this moves the date to a new line. */
 const MIN_INLINE_FONT_SIZE = 22;
 
-export function AmountPanel({
+export const AmountPanel = memo(function AmountAndSchedule({
   target,
   ...fieldProps
 }: AmountPanelProps): ReactElement {
@@ -46,7 +46,7 @@ export function AmountPanel({
       </View>
     </View>
   );
-}
+});
 
 function AmountField({
   book,
