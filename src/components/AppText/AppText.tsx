@@ -18,6 +18,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
+      lineBreakStrategyIOS="hangul-word"
       {...textProps}
       style={[styles[variant], { color: colors[color] }, style]}
     />

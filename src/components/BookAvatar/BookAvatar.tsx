@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Book } from '../../domain/types';
 import { useFormatter } from '../../hooks/useFormatter';
+import { spacing } from '../../styles/tokens';
 import { FittedText } from '../FittedText/FittedText';
 import { BookGradient } from '../Gradient/BookGradient';
 import { DIAMETER, styles } from './styles';
@@ -19,7 +20,7 @@ export function BookAvatar({
       <FittedText
         text={getCurrencySymbol(book.currency)}
         variant="labelStrong"
-        maxWidth={DIAMETER}
+        maxWidth={DIAMETER - spacing.xs}
         maxFontSizeMultiplier={1}
         style={styles.symbol}
       />

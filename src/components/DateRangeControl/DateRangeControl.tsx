@@ -62,6 +62,8 @@ export function DateRangeControl({
     return (
       <ListRow
         title={boundLabels[bound]}
+        titleColor="onSurfaceVariant"
+        valueColor="onSurface"
         value={formatDate(range[bound], 'monthDayYear')}
         onPress={() => setEditedBound(bound)}
       />

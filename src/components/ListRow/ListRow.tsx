@@ -15,6 +15,7 @@ export interface ListRowProps {
   titleColor?: ColorName;
   subtitle?: string;
   value?: string;
+  valueColor?: ColorName;
   leading?: ReactNode;
   /** Defaults to a chevron when the row has `onPress`. */
   trailing?: ReactNode;
@@ -29,6 +30,7 @@ export function ListRow({
   titleColor,
   subtitle,
   value,
+  valueColor = 'onSurfaceVariant',
   leading,
   onPress,
   trailing = onPress && <Icon name="chevron-right" color="onSurfaceVariant" />,
@@ -41,7 +43,7 @@ export function ListRow({
   const valueText = value !== undefined && (
     <AppText
       variant="label"
-      color="onSurfaceVariant"
+      color={valueColor}
       style={!isLargeText && styles.value}>
       {value}
     </AppText>
