@@ -40,7 +40,8 @@ interface TagInputProps {
   existingTags: Tag[];
   /** Shows the focus border and the suggestions. See `useActiveField`. */
   isActive: boolean;
-  onFocus: () => void;
+  autoFocus?: boolean;
+  onFocus?: () => void;
   /** Called when the return key has committed the text. */
   onSubmit: () => void;
   placeholder?: string;
@@ -57,6 +58,7 @@ export function TagInput({
   onChangeText,
   existingTags,
   isActive,
+  autoFocus,
   onFocus,
   onSubmit,
   placeholder,
@@ -133,7 +135,8 @@ export function TagInput({
         trailing={trailing}
         defaultValue={text}
         onChangeText={changeText}
-        onFocus={() => onFocus()}
+        autoFocus={autoFocus}
+        onFocus={() => onFocus?.()}
         onSubmitEditing={submitText}
         enterKeyHint="done"
         submitBehavior="submit"

@@ -9,13 +9,12 @@ import { findExceededBudgets } from '../../database/budgets';
 import { saveEntry } from '../../database/entries';
 import { toLocalDate } from '../../domain/dates';
 import { getDefaultDate, type EditorTarget } from '../../domain/entryDraft';
-import type { Book } from '../../domain/types';
+import type { Book, LocalDate } from '../../domain/types';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import {
   saveRecurringRule,
   saveRepeatingEntry,
-  type RepeatingEntry,
 } from '../../services/recurring/ruleChanges';
 import type { ValidDraft } from './draftResolver';
 import { useRevealSavedEntry } from './useRevealSavedEntry';
@@ -50,10 +49,8 @@ export function useSaveDraft({
   const { database, platform } = context;
   const revealSavedEntry = useRevealSavedEntry(target, book, isDayListFocused);
 
-  /** The entry has no row until its rule posts it. */
-  async function scheduleEntry(repeatingEntry: RepeatingEntry): Promise<void> {
-    await saveRepeatingEntry(context, repeatingEntry);
-    const date = formatDate(repeatingEntry.entry.date, 'monthDayYear');
+  function showScheduledNotice(firstDate: LocalDate): void {
+    const date = formatDate(firstDate, 'monthDayYear');
     showNotice({
       icon: 'repeat',
       message: t('editor.scheduled', { book: book.name, date }),
@@ -81,7 +78,9 @@ export function useSaveDraft({
     const isRecurring = target.kind === 'entry' && target.entry.isRecurring;
     const entry = { ...fields, bookId: book.id, date, isRecurring };
     if (target.kind === 'newEntry' && frequency && date > today) {
-      await scheduleEntry({ entry, frequency });
+      // The entry has no row until its rule posts it.
+      await saveRepeatingEntry(context, { entry, frequency });
+      showScheduledNotice(date);
       return;
     }
     const exceededBudgets = await findExceededBudgets(database, entry);
