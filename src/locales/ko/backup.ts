@@ -49,7 +49,7 @@ export const backup = {
   },
   restore: {
     fromFile: '파일에서 복원',
-    fromFileHint: '바꾸기 전에 내용을 미리 볼 수 있어요.',
+    fromFileHint: '복원하기 전에 내용을 미리 볼 수 있어요.',
     chooseFile: '파일 선택',
     restored: '백업을 복원했어요',
   },
@@ -67,9 +67,9 @@ export const backup = {
     },
     rowSummary: '{{label}}: 이 휴대폰 {{phoneText}}, 백업 {{backupText}}',
     fewer: '{{missingCount, number}}개 적음',
-    warning: '이 휴대폰의 모든 데이터가 바뀌어요',
+    warning: '이 휴대폰의 모든 데이터를 교체해요',
     warningHint: '먼저 스냅샷을 저장하므로 되돌릴 수 있어요.',
-    confirm: '모든 데이터 바꾸기',
+    confirm: '모든 데이터 교체',
   },
   errors: {
     invalid: '올바른 백업 파일이 아니에요',

@@ -11,18 +11,19 @@ import { getRemainingAmount, type BudgetProgress } from '../../domain/budgets';
 import type { MonthKey } from '../../domain/types';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useScreenMetrics } from '../../styles/layout';
-import { size } from '../../styles/tokens';
+import { estimateTextWidth } from '../../styles/textWidth';
+import { size, typography } from '../../styles/tokens';
 import { BudgetBar } from './BudgetBar';
 import { getBudgetTitle, WHOLE_BOOK_TINT } from './budgetDisplay';
 import { BudgetStatusLine } from './BudgetStatusLine';
 import { CARD_TEXT_INSETS, useStyles } from './styles';
 
-interface RemainderProps {
+interface BudgetAmountProps {
   budget: BudgetProgress;
   currency: string;
 }
 
-interface BudgetCardProps extends RemainderProps {
+interface BudgetCardProps extends BudgetAmountProps {
   month: MonthKey;
   onPress: () => void;
 }
@@ -33,10 +34,8 @@ export function BudgetCard({
   month,
   onPress,
 }: BudgetCardProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const { formatAmount } = useFormatter();
-  const { tagName, spentMinor, limitMinor } = budget;
+  const { tagName } = budget;
   return (
     <ScalePressable onPress={() => onPress()}>
       <Card style={styles.card}>
@@ -51,17 +50,7 @@ export function BudgetCard({
             <TagAvatar tagName={tagName} />
           )}
           <View style={styles.cardTexts}>
-            <View style={styles.cardTitles}>
-              <AppText variant="bodyStrong">
-                {getBudgetTitle(t, tagName)}
-              </AppText>
-              <AppText variant="footnote" color="onSurfaceVariant">
-                {t('budgets.spentOfLimit', {
-                  spent: formatAmount(spentMinor, currency),
-                  limit: formatAmount(limitMinor, currency),
-                })}
-              </AppText>
-            </View>
+            <Titles budget={budget} currency={currency} />
             <Remainder budget={budget} currency={currency} />
           </View>
         </View>
@@ -72,7 +61,31 @@ export function BudgetCard({
   );
 }
 
-function Remainder({ budget, currency }: RemainderProps): ReactElement {
+function Titles({ budget, currency }: BudgetAmountProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatAmount } = useFormatter();
+  const { fontScale } = useScreenMetrics();
+  const title = getBudgetTitle(t, budget.tagName);
+  const spent = formatAmount(budget.spentMinor, currency);
+  const limit = formatAmount(budget.limitMinor, currency);
+  // The second line may wrap between its amounts, but not inside one.
+  const minWidth = Math.max(
+    estimateTextWidth(title, typography.bodyStrong.fontSize),
+    estimateTextWidth(spent, typography.footnote.fontSize),
+    estimateTextWidth(limit, typography.footnote.fontSize),
+  );
+  return (
+    <View style={[styles.cardTitles, { flexBasis: minWidth * fontScale }]}>
+      <AppText variant="bodyStrong">{title}</AppText>
+      <AppText variant="footnote" color="onSurfaceVariant">
+        {t('budgets.spentOfLimit', { spent, limit })}
+      </AppText>
+    </View>
+  );
+}
+
+function Remainder({ budget, currency }: BudgetAmountProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatAmount } = useFormatter();

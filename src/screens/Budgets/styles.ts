@@ -31,8 +31,8 @@ export const useStyles = createThemedStyles(({ colors, cardShadow }) => ({
     flexWrap: 'wrap',
     gap: spacing.xs,
   },
-  cardTitles: { maxWidth: '100%' },
-  remainder: { flexGrow: 1, alignItems: 'flex-end' },
+  cardTitles: { flexGrow: 1, flexShrink: 1 },
+  remainder: { marginLeft: 'auto', alignItems: 'flex-end' },
   remainderAmount: { fontFamily: fontFamily.bold },
   barTrack: {
     height: size.progressBarHeight,
