@@ -40,7 +40,7 @@ export function TargetTotals({
   function renderTotal(type: EntryType): ReactElement {
     return (
       <ListRow
-        title={t(`common.${type}`)}
+        title={t(`common.totals.${type}`)}
         subtitle={t('common.entryCount', { count: summary[`${type}Count`] })}
         trailing={
           <AmountText

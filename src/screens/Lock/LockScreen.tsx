@@ -25,8 +25,8 @@ export function LockScreen(): ReactElement {
   }, [device]);
 
   useEffect(() => {
-    fileDialogs.setSuspended?.(true);
-    return () => fileDialogs.setSuspended?.(false);
+    fileDialogs.setSuspended(true);
+    return () => fileDialogs.setSuspended(false);
   }, [fileDialogs]);
 
   return (

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface LockState {
+interface LockState {
   isLocked: boolean;
   /** True in the background, where it is unknown whether the app will lock. */
   isCovered: boolean;
