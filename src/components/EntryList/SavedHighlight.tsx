@@ -4,7 +4,7 @@ import { useDelayedFade } from '../../styles/animation';
 import { motion } from '../../styles/tokens';
 import { useStyles } from './styles';
 
-/** A row background that fades out once the editor's sheet has closed. */
+/** A row background that fades out once the list has scrolled to it. */
 export function SavedHighlight(): ReactElement {
   const styles = useStyles();
   const fadeStyle = useDelayedFade(

@@ -10,9 +10,14 @@ import type { ListItem } from './listItems';
 /** Covers the refetch after a save, the scroll and the highlight's fade. */
 const REVEAL_DURATION_MS = 2500;
 
-/** Returns an entry's id for a short time after the editor has saved it. */
+/**
+ * Returns the saved entry's id for a short time after the editor has slid out.
+ * An earlier scroll stalls that animation, and the returning focus reverts it.
+ */
 function useRecentlySavedId(): string | null {
-  const savedEntryId = useAppSelector(state => state.entryEditor.savedEntryId);
+  const savedEntryId = useAppSelector(({ entryEditor }) =>
+    entryEditor.isSheetVisible ? null : entryEditor.savedEntryId,
+  );
   const dispatch = useAppDispatch();
   useEffect(() => {
     if (savedEntryId === null) {

@@ -2,7 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { getTargetBookId } from '../../domain/entryDraft';
 import { useBooks } from '../../hooks/useBooks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { closeEntryEditor } from '../../store/slices/entryEditorSlice';
+import {
+  closeEntryEditor,
+  finishSheetClose,
+} from '../../store/slices/entryEditorSlice';
 import { EditorSheet } from './EditorSheet/EditorSheet';
 import { EntryForm } from './EntryForm';
 import { useIsSavingDraft } from './useSaveDraft';
@@ -43,13 +46,18 @@ function UnlockedEntryEditor({
     }
   }
 
+  function unmountSheet(): void {
+    setTarget(null);
+    dispatch(finishSheetClose());
+  }
+
   const isOpen = openTarget !== null;
   return (
     <EditorSheet
       targetKind={target.kind}
       isOpen={isOpen}
       onClose={closeUnlessSaving}
-      onClosed={() => setTarget(null)}
+      onClosed={unmountSheet}
       renderContent={dragGesture => (
         <EntryForm
           key={openCount}

@@ -18,6 +18,8 @@ export interface KeptDraft {
 interface EntryEditorState {
   /** Null while the editor is closed. */
   target: EditorTarget | null;
+  /** True from an open until the sheet has slid out. */
+  isSheetVisible: boolean;
   /** Increases on every open, which gives each one its own form state. */
   openCount: number;
   /** True from a save or a delete until the next open. */
@@ -30,6 +32,7 @@ interface EntryEditorState {
 
 const initialState: EntryEditorState = {
   target: null,
+  isSheetVisible: false,
   openCount: 0,
   isFinished: false,
   keptDrafts: {},
@@ -50,6 +53,7 @@ export const entryEditorSlice = createSlice({
         return;
       }
       state.target = target;
+      state.isSheetVisible = true;
       state.openCount += 1;
       state.isFinished = false;
       state.savedEntryId = null;
@@ -60,6 +64,9 @@ export const entryEditorSlice = createSlice({
     },
     closeEntryEditor(state) {
       state.target = null;
+    },
+    finishSheetClose(state) {
+      state.isSheetVisible = false;
     },
     /** A blank draft is kept through a lock, but not after a close. */
     keepDraft(state, action: PayloadAction<KeptDraft & { draftKey: string }>) {
@@ -110,6 +117,7 @@ export const entryEditorSlice = createSlice({
 export const {
   openEntryEditor,
   closeEntryEditor,
+  finishSheetClose,
   keepDraft,
   discardDraft,
   finishDraft,
