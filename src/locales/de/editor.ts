@@ -13,7 +13,7 @@ export const editor = {
   note: 'Notiz',
   notePlaceholder: 'Notiz hinzufügen',
   noteTooLong: 'Höchstens {{maxLength}} Zeichen pro Notiz',
-  tagPlaceholder: 'Hashtag eingeben oder wählen',
+  tagPlaceholder: 'Hashtag hinzufügen',
   addNamedTag: '{{tag}} hinzufügen',
   nextDate: 'Nächster Termin',
   nextOn: 'Fällig: {{date}}',

@@ -8,7 +8,9 @@ import { getSignedAmount } from '../../domain/money';
 import type { EntryType } from '../../domain/types';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useScreenMetrics } from '../../styles/layout';
+import { estimateTextWidth } from '../../styles/textWidth';
 import { useTheme } from '../../styles/theme';
+import { typography } from '../../styles/tokens';
 import { ChangePill } from './ChangePill';
 import { useStyles } from './styles';
 import { useTotalLabel } from './useTotalLabel';
@@ -27,6 +29,19 @@ const ICONS = {
   expense: 'arrow-top-right',
 } as const;
 
+/** The margin, padding, icon and change pill within half of the screen. */
+const RESERVED_WIDTH = 114;
+
+/** Both cards omit their icon when either title would wrap beside it. */
+function useHasIcon(): boolean {
+  const { t } = useTranslation();
+  const maxTitleWidth = useScreenMetrics().width / 2 - RESERVED_WIDTH;
+  return [t('common.totals.income'), t('common.totals.expense')].every(
+    title =>
+      estimateTextWidth(title, typography.label.fontSize) <= maxTitleWidth,
+  );
+}
+
 export function SummaryCard({
   type,
   amountMinor,
@@ -39,6 +54,7 @@ export function SummaryCard({
   const backgroundColor = useTheme().colors[`${type}Background`];
   const { formatSignedPercent } = useFormatter();
   const { isLargeText, isNarrow } = useScreenMetrics();
+  const hasIcon = useHasIcon();
   const title = t(`common.totals.${type}`);
   const signedMinor = amountMinor && getSignedAmount(type, amountMinor);
   const nameParts = [title, useTotalLabel(signedMinor, currency, hasError)];
@@ -54,14 +70,14 @@ export function SummaryCard({
       aria-label={nameParts.join(', ')}
       style={[styles.card, !isLargeText && styles.fill]}>
       <View style={styles.cardTitleRow}>
-        {!isNarrow && (
+        {hasIcon && (
           <View
             style={[styles.iconCircle, styles.cardIcon, { backgroundColor }]}>
             <Icon name={ICONS[type]} size={14} color={type} />
           </View>
         )}
         <AppText
-          variant="label"
+          variant={isNarrow ? 'caption' : 'label'}
           color="onSurfaceVariant"
           style={styles.cardTitle}>
           {title}
