@@ -26,8 +26,8 @@ export interface ExportFilter {
 const LINE_END = '\r\n';
 const HEADER_LINE = `\uFEFF${EXPORT_COLUMN_NAMES.join(',')}${LINE_END}`;
 
-/** Some spreadsheets also split unquoted text at these characters. */
-const OTHER_DELIMITER_PATTERN = /[;\t]/;
+/** Some spreadsheets split unquoted text at ";" or a tab, or trim it. */
+const QUOTED_TEXT_PATTERN = /[",;\t\r\n]|^\s|\s$/;
 
 /** Writes the entries that match `filter`, book by book, oldest first. */
 export function exportCsv(
@@ -55,22 +55,26 @@ export function exportCsv(
   });
 }
 
-function formatLines(book: Book, entries: EntryTuple[]): string {
-  const rows = entries.map(
-    ([, date, type, amountMinor, tagNamesByOrder, note]) => [
-      date,
-      book.name,
-      type,
-      toDecimalString(amountMinor, book.currency),
-      book.currency,
-      Object.values(tagNamesByOrder).map(formatTag).join(' '),
-      note,
-    ],
+/** Most text needs no escaping, and papaparse is slow per cell. */
+function formatTextCell(text: string): string {
+  return QUOTED_TEXT_PATTERN.test(text) || FORMULA_PATTERN.test(text)
+    ? Papa.unparse([[text]], { quotes: true, escapeFormulae: FORMULA_PATTERN })
+    : text;
+}
+
+function formatLines({ name, currency }: Book, entries: EntryTuple[]): string {
+  const bookCell = formatTextCell(name);
+  const lines = entries.map(
+    ([, date, type, amountMinor, tagNamesByOrder, note]) =>
+      [
+        date,
+        bookCell,
+        type,
+        toDecimalString(amountMinor, currency),
+        currency,
+        formatTextCell(Object.values(tagNamesByOrder).map(formatTag).join(' ')),
+        formatTextCell(note),
+      ].join(','),
   );
-  const lines = Papa.unparse(rows, {
-    newline: LINE_END,
-    escapeFormulae: FORMULA_PATTERN,
-    quotes: cell => OTHER_DELIMITER_PATTERN.test(cell),
-  });
-  return lines + LINE_END;
+  return lines.join(LINE_END) + LINE_END;
 }
