@@ -4,6 +4,7 @@ import type { DeviceLocale } from '../src/platform/device';
 import type { ServiceContext } from '../src/services/types';
 import { createFakePlatform, type FakePlatform } from './fakes/platform';
 import { createSqlJsConnection, type SqlJsConnection } from './fakes/sql';
+import { zipWithZlib } from './fakes/zipWithZlib';
 
 export interface NodeContext extends ServiceContext {
   platform: FakePlatform;
@@ -32,6 +33,8 @@ export async function createNodeContext({
     locale,
     now,
   });
+  platform.archiver.zipFile = (sourcePath, archivePath) =>
+    zipWithZlib(platform.fileSystem, sourcePath, archivePath);
   const database = await openDatabase(connection, platform.clock);
   return { connection, platform, database };
 }
