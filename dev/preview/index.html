@@ -49,6 +49,12 @@
         flex-direction: column;
         overflow: clip;
       }
+      /* A covered screen keeps its layout, as on a phone. Without one, its
+         list measures rows as 0 high and mounts all of them. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       #building {
         margin: auto;
         padding: 24px;
@@ -60,8 +66,8 @@
       @media (min-width: 760px) {
         html {
           width: 390px;
-          height: min(844px, 100vh - 32px);
-          margin: 16px 0 0 calc(50vw - 360px);
+          height: min(844px, 100vh);
+          margin-left: calc(50vw - 360px);
         }
         /* The transform makes the body contain the entry editor's fixed Modal. */
         body {
