@@ -5,7 +5,11 @@ import { App } from '../src/App';
 import { listBooks } from '../src/database/books';
 import { openDatabase } from '../src/database/openDatabase';
 import { toLocalDate } from '../src/domain/dates';
-import { DATA_SETS, type DataSetName } from './data/dataSets';
+import {
+  BENCHMARK_DATA_SET_NAMES,
+  DATA_SETS,
+  type DataSetName,
+} from './data/dataSets';
 import type { FakePlatform } from './fakes/platform';
 import { createPreviewPlatform } from './preview/createPreviewPlatform';
 import { PreviewControls } from './preview/PreviewControls';
@@ -40,7 +44,9 @@ async function startPreview(): Promise<void> {
   const platform = await createPreviewPlatform({
     storageName: dataSetName ?? 'default',
     // Copying the file on each commit would distort the screen benchmarks.
-    isDatabasePersistent: dataSetName !== 'small' && dataSetName !== 'large',
+    isDatabasePersistent: !BENCHMARK_DATA_SET_NAMES.some(
+      name => name === dataSetName,
+    ),
     now: new Date(query.get('now') ?? Date.now()),
   });
   if (dataSetName) {

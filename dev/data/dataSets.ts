@@ -21,8 +21,16 @@ export const DATA_SETS = {
   },
   small: (database, today) =>
     insertLedger(database, generateLedger(1_000, today)),
+  medium: (database, today) =>
+    insertLedger(database, generateLedger(10_000, today)),
   large: (database, today) =>
     insertLedger(database, generateLedger(100_000, today)),
 } satisfies Record<string, InsertDataSet>;
 
 export type DataSetName = keyof typeof DATA_SETS;
+
+export const BENCHMARK_DATA_SET_NAMES: DataSetName[] = [
+  'small',
+  'medium',
+  'large',
+];

@@ -73,21 +73,16 @@
         body {
           transform: translateZ(0);
         }
-        body > div:not(#root) > * {
-          overflow: clip;
-          border-radius: 28px;
-        }
         #root {
-          border-radius: 28px;
           box-shadow: 0 8px 32px #25223333;
         }
         #controls {
           display: block;
           position: absolute;
-          top: 0;
+          top: 16px;
           left: 422px;
           width: 300px;
-          max-height: 100%;
+          max-height: calc(100% - 32px);
           overflow: auto;
         }
         #controls fieldset {
