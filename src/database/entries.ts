@@ -54,7 +54,10 @@ export async function deleteEntry(
   );
 }
 
-/** Writes one batch of `entries` and their tags in four statements. */
+/**
+ * Writes `entries` and their tags in four statements. SQLite's parameter limit
+ * allows up to 3,276 entries per call.
+ */
 export async function upsertEntries(
   transaction: Transaction,
   entries: EntryInput[],
@@ -71,34 +74,35 @@ async function upsertEntryRows(
   transaction: Transaction,
   entries: EntryInput[],
 ): Promise<void> {
-  const rows = entries.map(entry => {
+  const books = await transaction.selectRows<{ id: number; uuid: string }>(
+    'SELECT id, uuid FROM book',
+  );
+  const parameters = entries.flatMap(entry => {
     const note = removeNullCharacters(entry.note);
     return [
       entry.id,
-      entry.bookId,
+      books.find(book => book.uuid === entry.bookId)?.id ?? null,
       entry.type,
       entry.amountMinor,
       entry.date,
       note,
       normalizeSearchText(note),
-      entry.isRecurring,
+      Number(entry.isRecurring),
       entry.createdAt ?? transaction.timestamp,
+      transaction.timestamp,
     ];
   });
-  // Without "WHERE true", SQLite parses ON CONFLICT as a join constraint.
+  const rowsSql = entries.map(() => '(?, ?, ?, ?, ?, ?, ?, ?, ?, ?)').join();
   await transaction.execute(
     `INSERT INTO entry (uuid, book_id, type, amount_minor, date, note,
        normalized_note, is_recurring, created_at, updated_at)
-     SELECT value ->> 0, (SELECT id FROM book WHERE uuid = value ->> 1),
-       value ->> 2, value ->> 3, value ->> 4, value ->> 5,
-       value ->> 6, value ->> 7, value ->> 8, ?
-     FROM json_each(?) WHERE true
+     VALUES ${rowsSql}
      ON CONFLICT (uuid) DO UPDATE SET
        book_id = excluded.book_id, type = excluded.type,
        amount_minor = excluded.amount_minor, date = excluded.date,
        note = excluded.note, normalized_note = excluded.normalized_note,
        is_recurring = excluded.is_recurring, updated_at = excluded.updated_at`,
-    [transaction.timestamp, JSON.stringify(rows)],
+    parameters,
   );
 }
 
